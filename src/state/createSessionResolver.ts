@@ -1,0 +1,170 @@
+import {
+  finishSession,
+  selectRunningSession,
+  updateLastBackgroundedAt,
+} from '@/data/sessionRepository';
+import type { BackgroundEvent } from '@/domain/backgroundEvent';
+import {
+  isEndWithinGracePeriod,
+  resolveSession,
+  type ResolveTrigger,
+} from '@/domain/resolveSession';
+import type { Session, SessionOutcome } from '@/domain/session';
+import type { ClockSample } from '@/domain/time';
+
+import { runInBackground, runOrDefault, tryOperation } from './bestEffort';
+import { publishDataChange, saveSettings } from './dataWrites';
+import type { ActionContext } from './stores';
+
+/** The only writer of a running session's row. It does not depend on a mounted screen. */
+export interface SessionResolver {
+  /** Takes over a session whose row has just been inserted. */
+  trackSession: (session: Session) => void;
+  /** Resolves the running session against the clocks and the native record, and commits the result. */
+  resolveRunningSession: (trigger: ResolveTrigger) => void;
+  /** Settles a session that an earlier process left running. */
+  recoverSession: () => void;
+  retryOutcomeWrite: () => void;
+  /** Called once it is known whether the app went to the background because of a lock. */
+  handleBackgroundEventSettled: () => void;
+}
+
+export function createSessionResolver(context: ActionContext): SessionResolver {
+  const { database, clock, screenLock, notifications } = context.services;
+  const { stores } = context;
+
+  let previousSample: ClockSample = clock.getSample();
+  let storedLastBackgroundedAt: number | null = null;
+  let isNotificationCancelled = false;
+
+  function readBackgroundEvent(): BackgroundEvent | null {
+    const event = runOrDefault(screenLock.getBackgroundEvent, null);
+    if (event?.isScreenLocked && !stores.data.getState().settings.hasDetectedScreenLock) {
+      tryOperation(() => saveSettings(context, { hasDetectedScreenLock: true }));
+    }
+    return event;
+  }
+
+  /** An unsaved outcome keeps the record, so that the next launch reaches the same outcome. */
+  function releaseBackgroundEvent(event: BackgroundEvent | null): void {
+    const isUnsaved = stores.session.getState().phase.kind === 'unsaved';
+    if (event && stores.clock.getState().isInForeground && !isUnsaved) {
+      tryOperation(() => screenLock.clearBackgroundEvent(event.backgroundedAt));
+    }
+  }
+
+  function scheduleEndNotification(session: Session): void {
+    isNotificationCancelled = false;
+    runInBackground(notifications.schedule('session-end', session.endsAt));
+  }
+
+  function cancelEndNotification(): void {
+    isNotificationCancelled = true;
+    runInBackground(notifications.cancel('session-end'));
+  }
+
+  function commitOutcome(session: Session, outcome: SessionOutcome, trigger: ResolveTrigger): void {
+    if (!tryOperation(() => finishSession(database, session.id, outcome))) {
+      stores.session.setState({ phase: { kind: 'unsaved', session, outcome } });
+      return;
+    }
+    stores.session.setState({
+      phase: trigger === 'launch' ? { kind: 'idle' } : { kind: 'ended', session, outcome },
+      lastEnded: { session, outcome },
+    });
+    publishDataChange(context);
+  }
+
+  function signalEnd(outcome: SessionOutcome, trigger: ResolveTrigger): void {
+    const isCompleted = outcome.status === 'completed';
+    // A completion in the background lets the scheduled notification fire.
+    if (isCompleted && !stores.clock.getState().isInForeground) return;
+    cancelEndNotification();
+    // After a return or a launch, that notification has already sounded.
+    const hasEndedOnScreen = isCompleted && trigger === 'tick';
+    if (hasEndedOnScreen && stores.data.getState().settings.isEndSoundEnabled) {
+      runInBackground(notifications.playSound());
+    }
+  }
+
+  function continueSession(session: Session, lastBackgroundedAt: number | null): void {
+    const updatedSession = { ...session, lastBackgroundedAt };
+    // Memory is updated even if the write fails; the next tick repeats the write.
+    if (
+      lastBackgroundedAt !== storedLastBackgroundedAt &&
+      tryOperation(() => updateLastBackgroundedAt(database, updatedSession))
+    ) {
+      storedLastBackgroundedAt = lastBackgroundedAt;
+    }
+    if (lastBackgroundedAt !== session.lastBackgroundedAt) {
+      stores.session.setState({ phase: { kind: 'running', session: updatedSession } });
+    }
+    if (isNotificationCancelled && lastBackgroundedAt === null) scheduleEndNotification(session);
+  }
+
+  function applyResolution(
+    session: Session,
+    trigger: ResolveTrigger,
+    backgroundEvent: BackgroundEvent | null,
+  ): void {
+    const sample = clock.getSample();
+    const { isInForeground } = stores.clock.getState();
+    const resolution = resolveSession(session, {
+      trigger,
+      isInForeground,
+      sample,
+      previousSample: trigger === 'launch' ? sample : previousSample,
+      backgroundEvent,
+    });
+    // One sample spans a whole absence, so that small clock changes during it add up.
+    if (isInForeground || trigger === 'background') previousSample = sample;
+
+    if (resolution.status === 'running') {
+      continueSession(session, resolution.lastBackgroundedAt);
+    } else {
+      commitOutcome(session, resolution, trigger);
+      signalEnd(resolution, trigger);
+    }
+  }
+
+  function resolveRunningSession(trigger: ResolveTrigger): void {
+    const { phase } = stores.session.getState();
+    if (phase.kind !== 'running' && trigger === 'tick') return;
+    const backgroundEvent = readBackgroundEvent();
+    if (phase.kind === 'running') applyResolution(phase.session, trigger, backgroundEvent);
+    releaseBackgroundEvent(backgroundEvent);
+  }
+
+  return {
+    resolveRunningSession,
+
+    trackSession(session) {
+      previousSample = clock.getSample();
+      storedLastBackgroundedAt = null;
+      stores.session.setState({ phase: { kind: 'running', session }, lastEnded: null });
+      scheduleEndNotification(session);
+    },
+
+    recoverSession() {
+      const session = selectRunningSession(database);
+      const backgroundEvent = readBackgroundEvent();
+      if (session) applyResolution(session, 'launch', backgroundEvent);
+      releaseBackgroundEvent(backgroundEvent);
+    },
+
+    retryOutcomeWrite() {
+      const { phase } = stores.session.getState();
+      if (phase.kind === 'unsaved') commitOutcome(phase.session, phase.outcome, 'tick');
+    },
+
+    handleBackgroundEventSettled() {
+      resolveRunningSession('tick');
+      const { phase } = stores.session.getState();
+      if (phase.kind !== 'running') return;
+      const leftAt = phase.session.lastBackgroundedAt;
+      if (leftAt !== null && !isEndWithinGracePeriod(phase.session, leftAt)) {
+        cancelEndNotification();
+      }
+    },
+  };
+}
