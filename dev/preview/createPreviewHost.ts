@@ -1,0 +1,36 @@
+import { createAppLifecycle } from '@/services/createAppLifecycle';
+
+import type { DevHost } from '../DevHost';
+import { createFakeNotifications } from '../notifications.fake';
+import type { StoredValue } from '../StoredValue';
+import { createBrowserFiles } from './createBrowserFiles';
+import { createBrowserImageCapture } from './createBrowserImageCapture';
+import { openPersistentDatabase } from './openPersistentDatabase';
+
+function createLocalStorageValue<Value>(key: string, defaultValue: Value): StoredValue<Value> {
+  return {
+    get: () => (JSON.parse(localStorage.getItem(key) ?? 'null') as Value | null) ?? defaultValue,
+    set: (value) => localStorage.setItem(key, JSON.stringify(value)),
+  };
+}
+
+/** Stand-ins for a browser. A page reload is a kill and a relaunch. */
+export async function createPreviewHost(): Promise<DevHost> {
+  const { database, flushDatabase } = await openPersistentDatabase();
+  return {
+    services: {
+      database,
+      createUuid: () => crypto.randomUUID(),
+      lifecycle: createAppLifecycle(),
+      notifications: createFakeNotifications(),
+      haptics: { playLightImpact: () => Promise.resolve() },
+      imageCapture: createBrowserImageCapture(),
+      files: createBrowserFiles(),
+      storeReview: { requestReview: () => Promise.resolve('unavailable') },
+    },
+    lockDetection: 'guaranteed',
+    wallOffsetMs: createLocalStorageValue('storey.wallOffsetMs', 0),
+    backgroundEvent: createLocalStorageValue('storey.backgroundEvent', null),
+    flushDatabase,
+  };
+}
