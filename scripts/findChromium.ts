@@ -3,11 +3,11 @@ import path from 'node:path';
 
 /** Returns `CHROMIUM_PATH` if it is set, else the path of the `chromium` executable on `PATH`. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  if (CHROMIUM_PATH) {
-    return CHROMIUM_PATH;
+  if (process.env.CHROMIUM_PATH) {
+    return process.env.CHROMIUM_PATH;
   }
-  const executablePath = PATH.split(path.delimiter)
+  const executablePath = (process.env.PATH ?? '')
+    .split(path.delimiter)
     .map((directory) => path.join(directory, 'chromium'))
     .find((candidatePath) => existsSync(candidatePath));
   if (!executablePath) {
