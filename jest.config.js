@@ -6,6 +6,7 @@ const [babelTransformer, babelOptions] = expoPreset.transform[SCRIPT_PATTERN];
 module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver',
+  testEnvironment: '<rootDir>/tests/support/timeZoneEnvironment.js',
   testMatch: ['**/*.test.ts', '**/*.test.tsx'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',

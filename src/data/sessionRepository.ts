@@ -20,10 +20,9 @@ export function selectRunningSession(database: Database): Session | undefined {
   return database.query<Session>(`${SELECT_SESSIONS} WHERE status = 'running'`)[0];
 }
 
+/** By insertion order: after a clock or time zone change, an older session can have a later date. */
 export function selectLatestSession(database: Database): Session | undefined {
-  return database.query<Session>(
-    `${SELECT_SESSIONS} ORDER BY month_key DESC, started_at DESC, rowid DESC LIMIT 1`,
-  )[0];
+  return database.query<Session>(`${SELECT_SESSIONS} ORDER BY rowid DESC LIMIT 1`)[0];
 }
 
 export function selectSessionIds(database: Database): Set<string> {

@@ -23,12 +23,17 @@ export interface SessionObservation {
 export type SessionResolution =
   { status: 'running'; lastBackgroundedAt: number | null } | SessionOutcome;
 
+/** A tolerated setback just after the start makes the wall clock read before `startedAt`. */
+function isBeforeSession(session: Session, timeMs: number): boolean {
+  return differenceInMilliseconds(session.startedAt, timeMs) > GRACE_PERIOD_MS;
+}
+
 /** Returns the native record, unless it belongs to a time before the session. */
 function getSessionBackgroundEvent(
   session: Session,
   backgroundEvent: BackgroundEvent | null,
 ): BackgroundEvent | null {
-  return backgroundEvent && backgroundEvent.backgroundedAt >= session.startedAt
+  return backgroundEvent && !isBeforeSession(session, backgroundEvent.backgroundedAt)
     ? backgroundEvent
     : null;
 }
@@ -89,7 +94,9 @@ export function resolveSession(
     return { status: 'completed', failReason: null, endedAt: session.endsAt };
   }
   if (trigger === 'launch') return abandonSession('killed');
-  if (clockSetbackMs > GRACE_PERIOD_MS) return abandonSession('left_app');
+  if (clockSetbackMs > GRACE_PERIOD_MS || isBeforeSession(session, sample.wallMs)) {
+    return abandonSession('left_app');
+  }
   if (leftAt !== null && differenceInMilliseconds(nowMs, leftAt) > GRACE_PERIOD_MS) {
     return abandonSession('left_app');
   }

@@ -4,10 +4,13 @@ export const MAX_NAME_LENGTH = 30;
 
 export type SubjectNameError = 'empty' | 'too_long' | 'duplicate';
 
-/** Pasted line breaks and other control characters become spaces; SQLite ends text at a NUL. */
+/**
+ * Pasted control characters and lone surrogates, which SQLite cannot store faithfully, become
+ * spaces. So does U+FFFD, because import takes it as the sign of a file that is not UTF-8.
+ */
 export function normalizeSubjectName(name: string): string {
   return name
-    .replace(/\p{Cc}+/gu, ' ')
+    .replace(/[\p{Cc}\p{Cs}\uFFFD]+/gu, ' ')
     .trim()
     .normalize('NFC');
 }
@@ -22,13 +25,17 @@ export function getNameKey(name: string): string {
   return normalizeSubjectName(name).toLowerCase().toUpperCase().normalize('NFC');
 }
 
+/** Format characters, such as a zero-width space, draw nothing by themselves. */
+function isNameBlank(name: string): boolean {
+  return /^[\s\p{Cf}]*$/u.test(normalizeSubjectName(name));
+}
+
 export function validateSubjectName(
   name: string,
   otherActiveSubjects: Subject[],
 ): SubjectNameError | null {
-  const length = getNameLength(name);
-  if (length === 0) return 'empty';
-  if (length > MAX_NAME_LENGTH) return 'too_long';
+  if (isNameBlank(name)) return 'empty';
+  if (getNameLength(name) > MAX_NAME_LENGTH) return 'too_long';
   const key = getNameKey(name);
   return otherActiveSubjects.some((other) => getNameKey(other.name) === key) ? 'duplicate' : null;
 }

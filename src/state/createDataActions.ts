@@ -56,7 +56,9 @@ export function createDataActions(context: ActionContext): DataActions {
     if (pickedFile.sizeBytes > MAX_IMPORT_BYTES) {
       return { isValid: false, error: { kind: 'too_large' } };
     }
-    const result = parseExportFile(await pickedFile.readText(), clock.getSample().wallMs);
+    const text = await pickedFile.readText().catch(() => null);
+    if (text === null) return { isValid: false, error: { kind: 'unreadable' } };
+    const result = parseExportFile(text, clock.getSample().wallMs);
     if (!result.isValid) return result;
     const file = result.value;
     const additions = summarizeData(getAdditions(file));

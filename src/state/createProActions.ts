@@ -56,9 +56,13 @@ export function createProActions({ services, stores }: ActionContext): ProAction
   }
 
   async function restorePurchases(): Promise<RestoreResult> {
+    const requestIdAtStart = latestRequestId;
     try {
       const entitlement = await billing.restore();
-      storeEntitlement(entitlement ?? FREE_ENTITLEMENT);
+      // An empty reply must not undo a purchase that completed while it was in flight.
+      if (entitlement || requestIdAtStart === latestRequestId) {
+        storeEntitlement(entitlement ?? FREE_ENTITLEMENT);
+      }
       return entitlement ? 'restored' : 'nothing_to_restore';
     } catch {
       return 'unavailable';

@@ -95,12 +95,11 @@ export function createSessionActions(
 
   async function startSession(): Promise<void> {
     if (stores.session.getState().phase.kind !== 'idle') return;
+    stores.session.setState({ phase: { kind: 'starting' } });
     try {
-      if (!stores.data.getState().settings.hasStartedSession) {
-        stores.session.setState({ phase: { kind: 'starting' } });
-        await requestNotificationPermission();
-        while (lifecycle.getState() !== 'active') await waitUntilActive(lifecycle);
-      }
+      if (!stores.data.getState().settings.hasStartedSession) await requestNotificationPermission();
+      // An absence that began before `startedAt` would go unnoticed.
+      while (lifecycle.getState() !== 'active') await waitUntilActive(lifecycle);
       beginSession();
     } catch (error) {
       stores.session.setState({ phase: { kind: 'idle' } });

@@ -10,7 +10,6 @@ import {
   type ResolveTrigger,
 } from '@/domain/resolveSession';
 import type { Session, SessionOutcome } from '@/domain/session';
-import type { ClockSample } from '@/domain/time';
 
 import { runInBackground, runOrDefault, tryOperation } from './bestEffort';
 import { publishDataChange, saveSettings } from './dataWrites';
@@ -33,13 +32,16 @@ export function createSessionResolver(context: ActionContext): SessionResolver {
   const { database, clock, screenLock, notifications } = context.services;
   const { stores } = context;
 
-  let previousSample: ClockSample = clock.getSample();
+  let previousSample = clock.getSample();
   let storedLastBackgroundedAt: number | null = null;
   let isNotificationCancelled = false;
+  /** A record that could not be cleared. Read again, it would count as an absence still going on. */
+  let staleBackgroundedAt: number | null = null;
 
   function readBackgroundEvent(): BackgroundEvent | null {
     const event = runOrDefault(screenLock.getBackgroundEvent, null);
-    if (event?.isScreenLocked && !stores.data.getState().settings.hasDetectedScreenLock) {
+    if (event === null || event.backgroundedAt === staleBackgroundedAt) return null;
+    if (event.isScreenLocked && !stores.data.getState().settings.hasDetectedScreenLock) {
       tryOperation(() => saveSettings(context, { hasDetectedScreenLock: true }));
     }
     return event;
@@ -48,8 +50,9 @@ export function createSessionResolver(context: ActionContext): SessionResolver {
   /** An unsaved outcome keeps the record, so that the next launch reaches the same outcome. */
   function releaseBackgroundEvent(event: BackgroundEvent | null): void {
     const isUnsaved = stores.session.getState().phase.kind === 'unsaved';
-    if (event && stores.clock.getState().isInForeground && !isUnsaved) {
-      tryOperation(() => screenLock.clearBackgroundEvent(event.backgroundedAt));
+    if (!event || !stores.clock.getState().isInForeground || isUnsaved) return;
+    if (!tryOperation(() => screenLock.clearBackgroundEvent(event.backgroundedAt))) {
+      staleBackgroundedAt = event.backgroundedAt;
     }
   }
 
@@ -131,7 +134,12 @@ export function createSessionResolver(context: ActionContext): SessionResolver {
     const { phase } = stores.session.getState();
     if (phase.kind !== 'running' && trigger === 'tick') return;
     const backgroundEvent = readBackgroundEvent();
-    if (phase.kind === 'running') applyResolution(phase.session, trigger, backgroundEvent);
+    if (phase.kind === 'running') {
+      applyResolution(phase.session, trigger, backgroundEvent);
+    } else if (trigger === 'foreground' && !isNotificationCancelled) {
+      // Removes the delivered notification of a session that completed in the background.
+      cancelEndNotification();
+    }
     releaseBackgroundEvent(backgroundEvent);
   }
 
@@ -143,6 +151,8 @@ export function createSessionResolver(context: ActionContext): SessionResolver {
       storedLastBackgroundedAt = null;
       stores.session.setState({ phase: { kind: 'running', session }, lastEnded: null });
       scheduleEndNotification(session);
+      // A record that was kept for an unsaved outcome does not belong to this session.
+      releaseBackgroundEvent(readBackgroundEvent());
     },
 
     recoverSession() {

@@ -6,7 +6,13 @@ import {
   selectSubjects,
   updateSubject,
 } from '@/data/subjectRepository';
-import { canAddSubject, getNextSortIndex, isSubjectReadOnly, type Subject } from '@/domain/subject';
+import {
+  canAddSubject,
+  getNextSortIndex,
+  getUsableSubjects,
+  isSubjectReadOnly,
+  type Subject,
+} from '@/domain/subject';
 import {
   getCompetingSubjects,
   normalizeSubjectName,
@@ -28,6 +34,7 @@ export interface SubjectActions {
   archiveSubject: (subject: Subject) => void;
   unarchiveSubject: (subject: Subject) => SubjectResult;
   removeSubject: (subject: Subject) => void;
+  /** Does nothing unless both indexes are those of active subjects that are not read-only. */
   moveSubject: (fromIndex: number, toIndex: number) => void;
 }
 
@@ -88,6 +95,8 @@ export function createSubjectActions(context: ActionContext): SubjectActions {
 
   function moveSubject(fromIndex: number, toIndex: number): void {
     const subjects = selectActiveSubjects(database);
+    const usableSubjects = getUsableSubjects(subjects, getIsPro(context));
+    if (!usableSubjects[fromIndex] || !usableSubjects[toIndex]) return;
     subjects.splice(toIndex, 0, ...subjects.splice(fromIndex, 1));
     commitChange(() => {
       subjects.forEach((subject, sortIndex) => updateSubject(database, { ...subject, sortIndex }));

@@ -21,7 +21,7 @@ export interface DataState {
 
 export type SessionPhase =
   | { kind: 'idle' }
-  /** The notification permission is being requested. No row exists yet. */
+  /** Waiting for the notification permission, or for the app to be active. No row exists yet. */
   | { kind: 'starting' }
   | { kind: 'running'; session: Session }
   /** The outcome is decided, but its write failed. */

@@ -20,6 +20,8 @@ export type ImportError =
   | { kind: 'unreadable' }
   | { kind: 'empty' }
   | { kind: 'not_json' }
+  | { kind: 'not_utf8' }
+  /** Starts as a JSON object but does not parse: cut off or otherwise damaged. */
   | { kind: 'truncated' }
   | { kind: 'other_format' }
   | { kind: 'newer_version'; version: number }

@@ -13,6 +13,14 @@ const headerSchema = v.looseObject({
   version: v.pipe(v.number(), v.integer(), v.minValue(1)),
 });
 
+const REPLACEMENT_CHARACTER = '\uFFFD';
+
+function getSyntaxError(json: string): ImportError {
+  // Decoded as UTF-8, a UTF-16 file has a NUL next to each ASCII character.
+  if (json.includes(Array.from(EXPORT_FORMAT).join('\0'))) return { kind: 'not_utf8' };
+  return { kind: json.startsWith('{') ? 'truncated' : 'not_json' };
+}
+
 function parseJson(text: string): ParseResult<unknown> {
   // `trim` also removes a byte order mark.
   const json = text.trim();
@@ -20,7 +28,7 @@ function parseJson(text: string): ParseResult<unknown> {
   try {
     return { isValid: true, value: JSON.parse(json) };
   } catch {
-    return { isValid: false, error: { kind: json.startsWith('{') ? 'truncated' : 'not_json' } };
+    return { isValid: false, error: getSyntaxError(json) };
   }
 }
 
@@ -69,6 +77,8 @@ export function parseExportFile(text: string, nowMs: number): ParseResult<StudyD
   if (file.version > EXPORT_VERSION) {
     return { isValid: false, error: { kind: 'newer_version', version: file.version } };
   }
+  // The decoder has replaced bytes that are not UTF-8, so names would arrive damaged.
+  if (text.includes(REPLACEMENT_CHARACTER)) return { isValid: false, error: { kind: 'not_utf8' } };
 
   const subjects = parseRecords('subjects', file.subjects, subjectSchema, createSubjectChecker());
   if (!subjects.isValid) return subjects;

@@ -1,4 +1,3 @@
-import { getDayStart } from '../monthKey';
 import type { Session } from '../session';
 import type { Subject } from '../subject';
 import { getNameKey } from '../subjectName';
@@ -48,7 +47,7 @@ export function createSessionChecker(subjects: Subject[], nowMs: number): Record
       return { kind: 'length_mismatch' };
     }
     if (!isStatusConsistent(session)) return { kind: 'status_mismatch' };
-    const monthOffsetMs = session.startedAt - getDayStart(session.monthKey).getTime();
+    const monthOffsetMs = session.startedAt - Date.parse(`${session.monthKey}-01`);
     return Math.abs(monthOffsetMs) > MONTH_KEY_TOLERANCE_MS ? { kind: 'month_mismatch' } : null;
   };
 }

@@ -1,3 +1,4 @@
+import { isExists } from 'date-fns/isExists';
 import * as v from 'valibot';
 
 import { MATERIALS } from '../material';
@@ -9,9 +10,18 @@ import { MINUTE_SECONDS } from '../time';
 
 const idSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
 
+/** The ISO pattern allows 30 February, which `Date.parse` would read as a day in March. */
+function hasExistingDay(timestamp: string): boolean {
+  const day = Number(timestamp.slice(8, 10));
+  return (
+    day <= 28 || isExists(Number(timestamp.slice(0, 4)), Number(timestamp.slice(5, 7)) - 1, day)
+  );
+}
+
 const timestampSchema = v.pipe(
   v.string(),
   v.isoTimestamp(),
+  v.check(hasExistingDay),
   v.transform((text) => Date.parse(text)),
   v.number(),
   v.minValue(0),

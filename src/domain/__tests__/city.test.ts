@@ -1,0 +1,47 @@
+import { setTimeZone } from '../../../tests/support/setTimeZone';
+import { isMonthLocked, listCityMonths, sumTotals } from '../city';
+
+const buildTotals = (monthKey) => ({ monthKey, completedSeconds: 900, blockCount: 1, gapCount: 2 });
+
+describe.each(['UTC', 'America/Asuncion', 'Pacific/Kiritimati'])('in %s', (timeZone) => {
+  beforeEach(() => setTimeZone(timeZone));
+
+  it.each([
+    ['2024-02', false, false],
+    ['2024-01', false, false],
+    ['2023-11', false, false],
+    ['2023-10', false, true],
+    ['2023-10', true, false],
+  ])('month %s in January 2024, with isPro %s, has isLocked %s', (monthKey, isPro, expected) => {
+    expect(isMonthLocked(monthKey, '2024-01', isPro)).toBe(expected);
+  });
+
+  it.each([
+    [[], ['2023-11']],
+    [['2023-09'], ['2023-09', '2023-10', '2023-11']],
+    [['2023-12'], ['2023-11', '2023-12']],
+  ])('the City of November 2023 with sessions in %j shows %j', (storedKeys, expected) => {
+    const months = listCityMonths(storedKeys.map(buildTotals), '2023-11', true);
+
+    expect(months.map((month) => month.monthKey)).toEqual(expected);
+  });
+});
+
+it('counts an empty month in the free window', () => {
+  const months = listCityMonths(['2026-06', '2026-09'].map(buildTotals), '2026-09', false);
+
+  expect(months).toMatchObject([
+    { monthKey: '2026-06', isLocked: true, blockCount: 1 },
+    { monthKey: '2026-07', isLocked: false, blockCount: 0 },
+    { monthKey: '2026-08', isLocked: false, blockCount: 0 },
+    { monthKey: '2026-09', isLocked: false, blockCount: 1 },
+  ]);
+});
+
+it('sums totals field by field', () => {
+  expect(sumTotals(['2026-08', '2026-09'].map(buildTotals))).toEqual({
+    completedSeconds: 1800,
+    blockCount: 2,
+    gapCount: 4,
+  });
+});
