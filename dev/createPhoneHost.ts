@@ -1,3 +1,4 @@
+import type { BackgroundEvent } from '@/domain/backgroundEvent';
 import { createDeviceServices } from '@/services/createDeviceServices';
 
 import type { DevHost } from './DevHost';
@@ -9,7 +10,7 @@ export function createPhoneHost(): DevHost {
     services: createDeviceServices(),
     lockDetection: 'none',
     wallOffsetMs: createMemoryValue(0),
-    backgroundEvent: createMemoryValue(null),
+    backgroundEvent: createMemoryValue<BackgroundEvent | null>(null),
     flushDatabase: () => Promise.resolve(),
   };
 }

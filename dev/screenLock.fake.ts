@@ -2,7 +2,7 @@ import type { BackgroundEvent } from '@/domain/backgroundEvent';
 import type { Clock, Lifecycle, ScreenLock } from '@/services/Services';
 
 import { createListenerSet } from './createListenerSet';
-import { createMemoryValue, type StoredValue } from './StoredValue';
+import { createMemoryValue } from './StoredValue';
 
 /** `guaranteed` behaves as Android, `possible` as an iPhone with a passcode, `none` as one without. */
 export type LockDetection = 'guaranteed' | 'possible' | 'none';
@@ -18,7 +18,7 @@ export function createFakeScreenLock(
   clock: Clock,
   lifecycle: Lifecycle,
   detection: LockDetection,
-  storedEvent: StoredValue<BackgroundEvent | null> = createMemoryValue(null),
+  storedEvent = createMemoryValue<BackgroundEvent | null>(null),
 ): FakeScreenLock {
   const listeners = createListenerSet();
   return {

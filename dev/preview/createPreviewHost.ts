@@ -1,3 +1,4 @@
+import type { BackgroundEvent } from '@/domain/backgroundEvent';
 import { createAppLifecycle } from '@/services/createAppLifecycle';
 
 import type { DevHost } from '../DevHost';
@@ -30,7 +31,10 @@ export async function createPreviewHost(): Promise<DevHost> {
     },
     lockDetection: 'guaranteed',
     wallOffsetMs: createLocalStorageValue('storey.wallOffsetMs', 0),
-    backgroundEvent: createLocalStorageValue('storey.backgroundEvent', null),
+    backgroundEvent: createLocalStorageValue<BackgroundEvent | null>(
+      'storey.backgroundEvent',
+      null,
+    ),
     flushDatabase,
   };
 }

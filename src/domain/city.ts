@@ -1,4 +1,5 @@
 import { listMonthKeys, shiftMonthKey, type MonthKey } from './monthKey';
+import type { FinishedSession } from './session';
 
 const FREE_MONTH_COUNT = 3;
 
@@ -67,4 +68,17 @@ export function listCityMonths(
     monthKey,
     isLocked: isMonthLocked(monthKey, currentMonthKey, isPro),
   }));
+}
+
+export function getSessionTotals(sessions: FinishedSession[]): Totals {
+  const blocks = sessions.filter((session) => session.status === 'completed');
+  return {
+    completedSeconds: blocks.reduce((sum, block) => sum + block.plannedSeconds, 0),
+    blockCount: blocks.length,
+    gapCount: sessions.length - blocks.length,
+  };
+}
+
+export function sumSeconds(parts: { completedSeconds: number }[]): number {
+  return parts.reduce((sum, part) => sum + part.completedSeconds, 0);
 }

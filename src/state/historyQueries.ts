@@ -18,12 +18,18 @@ import type { FinishedSession } from '@/domain/session';
 import { useCurrentMonthKey, useIsPro, useTodayStartMs } from './storeHooks';
 import { useQuery } from './useQuery';
 
-export interface FlaggedWeek extends MonthWeek {
+export type { MonthColorTotal };
+
+interface FlaggedWeek extends MonthWeek {
   isFlagged: boolean;
 }
 
 export function useMonthSessions(monthKey: MonthKey): FinishedSession[] {
   return useQuery((database) => selectMonthSessions(database, monthKey));
+}
+
+export function useSessionsByMonth(monthKeys: MonthKey[]): FinishedSession[][] {
+  return useQuery((database) => monthKeys.map((key) => selectMonthSessions(database, key)));
 }
 
 export function useMonthDays(monthKey: MonthKey): MonthDay[] {

@@ -1,0 +1,1 @@
+export { TowerScreen as default } from '@/features/tower/TowerScreen';

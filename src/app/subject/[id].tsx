@@ -1,0 +1,1 @@
+export { SubjectEditorScreen as default } from '@/features/subjects/SubjectEditorScreen';

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+export function ColorDot({
+  colorHex,
+  size = 10,
+}: {
+  colorHex: string;
+  size?: number;
+}): ReactElement {
+  return (
+    <View
+      style={{ width: size, height: size, borderRadius: size * 0.3, backgroundColor: colorHex }}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { Screen } from '@/components/Screen';
+import { getDayStart, type MonthKey } from '@/domain/monthKey';
+import { formatMonthAndYear } from '@/i18n/format';
+import { useCityMonths, useMonthDays } from '@/state/historyQueries';
+import { useTodayStartMs } from '@/state/storeHooks';
+
+import { CalendarGrid } from './CalendarGrid';
+import { DaySessions } from './DaySessions';
+
+function MonthCalendar({ monthKey }: { monthKey: MonthKey }): ReactElement {
+  const days = useMonthDays(monthKey);
+  const todayStartMs = useTodayStartMs();
+  const [tappedDay, setTappedDay] = useState<number | null>(null);
+
+  const selectedDay =
+    days.find((day) => day.dayOfMonth === tappedDay) ??
+    days.findLast((day) => day.sessions.length > 0) ??
+    days.find((day) => getDayStart(monthKey, day.dayOfMonth).getTime() === todayStartMs) ??
+    days[0];
+
+  return (
+    <Screen title={formatMonthAndYear(monthKey)} navigation="back">
+      <CalendarGrid
+        monthKey={monthKey}
+        days={days}
+        selectedDay={selectedDay}
+        onSelect={setTappedDay}
+      />
+      {selectedDay && <DaySessions monthKey={monthKey} day={selectedDay} />}
+    </Screen>
+  );
+}
+
+/** The route parameter reaches only a month that the City shows in full. */
+export function CalendarScreen(): ReactElement {
+  const { monthKey } = useLocalSearchParams<{ monthKey: string }>();
+  const month = useCityMonths().find((candidate) => candidate.monthKey === monthKey);
+
+  if (!month) return <Redirect href="/city" />;
+  if (month.isLocked)
+    return <Redirect href={{ pathname: '/paywall', params: { benefit: 'history' } }} />;
+  return <MonthCalendar monthKey={month.monthKey} />;
+}

@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Message } from '@/components/Message';
+import { Screen } from '@/components/Screen';
+import { spacing } from '@/components/theme';
+import { useAnnouncement } from '@/components/useAnnouncement';
+import { SUBJECT_COLORS } from '@/domain/subject';
+import { strings } from '@/i18n/strings';
+import { BlockPreview } from '@/scene/BlockPreview';
+import { GapIllustration } from '@/scene/GapIllustration';
+import type { ImportPreview } from '@/state/createDataActions';
+
+import { FileContents } from './FileContents';
+import { useImportFlow, type ImportStep } from './useImportFlow';
+
+const text = strings.import;
+const ILLUSTRATION_COLORS = [SUBJECT_COLORS.blue, SUBJECT_COLORS.teal, SUBJECT_COLORS.orange];
+
+function hasAdditions({ additions }: ImportPreview): boolean {
+  return additions.subjectCount + additions.blockCount + additions.gapCount > 0;
+}
+
+function getStepMessage(step: ImportStep): { title: string; body: string } {
+  switch (step.kind) {
+    case 'intro':
+    case 'reading':
+      return { title: text.introTitle, body: text.introBody };
+    case 'preview':
+    case 'importing':
+      return hasAdditions(step.preview)
+        ? { title: text.previewTitle, body: text.previewBody(step.preview.additions) }
+        : { title: text.nothingNewTitle, body: text.nothingNewBody };
+    case 'done':
+      return { title: text.doneTitle, body: text.doneBody(step.additions) };
+    case 'failed':
+      return { title: text.errorTitle, body: text.describeError(step.error) };
+  }
+}
+
+export function ImportScreen(): ReactElement {
+  const { step, chooseFile, confirmImport } = useImportFlow();
+  const message = getStepMessage(step);
+  useAnnouncement(`${message.title}. ${message.body}`);
+
+  function renderActions(): ReactElement {
+    switch (step.kind) {
+      case 'intro':
+        return <Button icon="document-outline" label={text.choose} onPress={chooseFile} />;
+      case 'reading':
+        return <Button isBusy label={text.reading} onPress={chooseFile} />;
+      case 'importing':
+        return <Button isBusy label={text.importing} onPress={chooseFile} />;
+      case 'failed':
+        return <Button label={text.chooseAnother} onPress={chooseFile} />;
+      case 'done':
+        return <Button label={strings.common.done} onPress={() => router.dismissTo('/')} />;
+      case 'preview':
+        if (!hasAdditions(step.preview))
+          return <Button label={text.chooseAnother} onPress={chooseFile} />;
+        return (
+          <>
+            <Button variant="link" label={text.chooseAnother} onPress={chooseFile} />
+            <Button label={text.confirm} onPress={() => confirmImport(step.preview)} />
+          </>
+        );
+    }
+  }
+
+  return (
+    <Screen title={text.title} navigation="back" footer={renderActions()}>
+      <View style={styles.content}>
+        <View style={styles.illustration}>
+          {step.kind === 'failed' ? (
+            <GapIllustration />
+          ) : (
+            <BlockPreview colors={ILLUSTRATION_COLORS} width={92} hasGlow />
+          )}
+        </View>
+        <Message {...message} />
+        {'preview' in step && <FileContents contents={step.preview.contents} />}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
+  illustration: { alignItems: 'center' },
+});

@@ -1,0 +1,65 @@
+import { useNavigation } from 'expo-router';
+import { useRef, useState } from 'react';
+
+import { navigateBack } from '@/components/navigateBack';
+import { useToast } from '@/components/toastContext';
+import type { Plan } from '@/domain/entitlement';
+import { strings } from '@/i18n/strings';
+import { useActions, useServices } from '@/state/runtimeContext';
+
+type RequestKind = 'purchase' | 'restore' | 'manage';
+type RequestResult = keyof typeof strings.paywall.results | null;
+
+interface StoreRequest {
+  pendingRequest: RequestKind | null;
+  /** What came of the latest request, unless it unlocked Pro. */
+  message: string | null;
+  buyPlan: (plan: Plan) => void;
+  restore: () => void;
+  manageSubscription: () => void;
+}
+
+/** Runs one request to the store at a time, and closes the Paywall when it unlocks Pro. */
+export function useStoreRequest(): StoreRequest {
+  const { purchasePlan, restorePurchases } = useActions();
+  const { billing } = useServices();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const [pendingRequest, setPendingRequest] = useState<RequestKind | null>(null);
+  const [message, setMessage] = useState<string | null>(null);
+  // A second tap can arrive before the disabled button has rendered.
+  const isPendingRef = useRef(false);
+
+  async function runRequest(kind: RequestKind, send: () => Promise<RequestResult>): Promise<void> {
+    if (isPendingRef.current) return;
+    isPendingRef.current = true;
+    setPendingRequest(kind);
+    setMessage(null);
+
+    const result = await send();
+    const hasUnlocked = result === 'purchased' || result === 'restored';
+    if (hasUnlocked) showToast(strings.paywall.results[result]);
+    // The user may have closed the Paywall while the store was working.
+    if (hasUnlocked && navigation.isFocused()) {
+      navigateBack();
+      return;
+    }
+    isPendingRef.current = false;
+    setPendingRequest(null);
+    if (result && !hasUnlocked) setMessage(strings.paywall.results[result]);
+  }
+
+  const openManagement = (): Promise<RequestResult> =>
+    billing.openSubscriptionManagement().then(
+      () => null,
+      () => 'unavailable',
+    );
+
+  return {
+    pendingRequest,
+    message,
+    buyPlan: (plan) => void runRequest('purchase', () => purchasePlan(plan)),
+    restore: () => void runRequest('restore', restorePurchases),
+    manageSubscription: () => void runRequest('manage', openManagement),
+  };
+}

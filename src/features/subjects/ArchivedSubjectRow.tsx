@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { openPaywall } from '@/components/openPaywall';
+import { spacing } from '@/components/theme';
+import { useGuardedSave, useToast } from '@/components/toastContext';
+import type { Subject } from '@/domain/subject';
+import { strings } from '@/i18n/strings';
+import { useActions } from '@/state/runtimeContext';
+
+import { SubjectSummary } from './SubjectSummary';
+
+interface ArchivedSubjectRowProps {
+  subject: Subject;
+  completedSeconds: number;
+}
+
+export function ArchivedSubjectRow({
+  subject,
+  completedSeconds,
+}: ArchivedSubjectRowProps): ReactElement {
+  const { unarchiveSubject } = useActions();
+  const save = useGuardedSave();
+  const showToast = useToast();
+
+  function handleUnarchive(): void {
+    const result = unarchiveSubject(subject);
+    if (result === 'needs_pro') openPaywall('subjects');
+    if (result === 'duplicate') showToast(strings.subjects.unarchiveDuplicate(subject.name));
+  }
+
+  return (
+    <View style={styles.row}>
+      <SubjectSummary subject={subject} completedSeconds={completedSeconds} />
+      <Button
+        variant="link"
+        label={strings.subjects.unarchive}
+        accessibilityLabel={strings.subjects.spokenUnarchive(subject.name)}
+        onPress={() => save(handleUnarchive)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.xs },
+});

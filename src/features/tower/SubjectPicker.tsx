@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import { IconButton } from '@/components/IconButton';
+import { openPaywall } from '@/components/openPaywall';
+import { spacing } from '@/components/theme';
+import { useGuardedSave } from '@/components/toastContext';
+import { getSelectedSubject, isSubjectReadOnly, type Subject } from '@/domain/subject';
+import { strings } from '@/i18n/strings';
+import { useActions } from '@/state/runtimeContext';
+import { useIsPro, useSetting } from '@/state/storeHooks';
+
+/** Leaves part of the previous chip in view, to show that the row scrolls. */
+const SCROLL_MARGIN = 64;
+
+export function SubjectPicker({ subjects }: { subjects: Subject[] }): ReactElement {
+  const { savePreferences } = useActions();
+  const save = useGuardedSave();
+  const isPro = useIsPro();
+  const selectedId = getSelectedSubject(subjects, useSetting('lastSubjectId'), isPro)?.id;
+
+  const scrollRef = useRef<ScrollView>(null);
+  const [chipOffsets, setChipOffsets] = useState<Record<string, number>>({});
+  const selectedOffset = chipOffsets[selectedId ?? ''] ?? 0;
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: Math.max(selectedOffset - SCROLL_MARGIN, 0) });
+  }, [selectedOffset]);
+
+  return (
+    <View style={styles.row}>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        role="radiogroup"
+        aria-label={strings.tower.subject}
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroll}
+        contentContainerStyle={styles.chips}
+      >
+        {subjects.map((subject) => {
+          const { id, name } = subject;
+          const isLocked = isSubjectReadOnly(subject, subjects, isPro);
+          return (
+            <Chip
+              key={id}
+              label={name}
+              colorHex={subject.colorHex}
+              isSelected={id === selectedId}
+              isLocked={isLocked}
+              accessibilityLabel={isLocked ? strings.common.needsPro(name) : name}
+              onPress={() => {
+                if (isLocked) openPaywall('subjects');
+                else save(() => savePreferences({ lastSubjectId: id }));
+              }}
+              onLayout={({ nativeEvent: { layout } }) => {
+                setChipOffsets((offsets) => ({ ...offsets, [id]: layout.x }));
+              }}
+            />
+          );
+        })}
+      </ScrollView>
+      <IconButton
+        icon="options-outline"
+        variant="outlined"
+        accessibilityLabel={strings.tower.manageSubjects}
+        onPress={() => router.navigate('/subjects')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  scroll: { flex: 1, marginStart: -spacing.screen },
+  chips: { gap: spacing.sm, paddingStart: spacing.screen },
+});

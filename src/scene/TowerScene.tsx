@@ -1,0 +1,124 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/components/themeContext';
+
+import { Backdrop, getSkyColor } from './Backdrop';
+import {
+  getStackHeight,
+  getTowerMinutes,
+  stackBlocks,
+  type Block,
+  type Storey,
+} from './blockStack';
+import { getTowerPaths } from './drawTower';
+import { EdgeFade } from './EdgeFade';
+import { Glow } from './Glow';
+import { Paths } from './Paths';
+import { getBoxStyle, Picture } from './Picture';
+import { Plinth, PLINTH_SHADOW_RATIO } from './Plinth';
+import { getCenteredBox, type Box, type Footprint } from './prism';
+import { getTowerLayout, TOWER_TOP_MARGIN } from './towerLayout';
+
+/**
+ * On Android an Svg is one bitmap, so a tall tower is cut into tiles. This height is a whole number
+ * of pixels at every common pixel ratio, which keeps the joints invisible.
+ */
+const TILE_HEIGHT = 512;
+const BOTTOM_FADE_HEIGHT = 40;
+
+interface TowerTileProps {
+  base: Footprint;
+  storeys: Storey[];
+  index: number;
+  contentHeight: number;
+}
+
+function TowerTile({ base, storeys, index, contentHeight }: TowerTileProps): ReactElement {
+  const { scene } = useTheme();
+  const width = base.halfWidth * PLINTH_SHADOW_RATIO;
+  const y = index * TILE_HEIGHT;
+  const box = { x: -width / 2, y, width, height: Math.min(TILE_HEIGHT, contentHeight - y) };
+  // A block's corners reach beyond its levels, by less than `halfWidth`.
+  const visibleSpan = {
+    bottom: base.y - y - box.height - base.halfWidth,
+    top: base.y - y + base.halfWidth,
+  };
+  return (
+    <View style={styles.tile}>
+      <Picture box={box}>
+        {visibleSpan.bottom < 0 && <Plinth base={base} />}
+        <Paths paths={getTowerPaths(base, storeys, scene, visibleSpan)} />
+      </Picture>
+    </View>
+  );
+}
+
+interface TowerSceneProps {
+  blocks: Block[];
+  /** The free area between the header and the controls, in the parent's coordinates. */
+  stage: Box;
+}
+
+/** A month's tower in its landscape, from the top of the parent to the bottom of the stage. */
+export function TowerScene({ blocks, stage }: TowerSceneProps): ReactElement {
+  const { scene, colors } = useTheme();
+  const layout = getTowerLayout(getTowerMinutes(blocks), stage.height);
+  const { halfWidth, contentHeight } = layout;
+  const storeys = stackBlocks(blocks, layout.scale);
+  const base = { x: 0, y: layout.baseY, halfWidth };
+  const height = stage.y + stage.height;
+  const horizonY = stage.y + layout.horizonY;
+  const tileIndexes = Array.from({ length: Math.ceil(contentHeight / TILE_HEIGHT) }, (_, i) => i);
+
+  const glowColor = blocks.findLast((block) => block.status === 'completed')?.colorHex;
+  const roofY = stage.y + base.y - getStackHeight(storeys);
+  const glowBox = getCenteredBox(stage.width / 2, roofY + 24, halfWidth * 4.6);
+
+  return (
+    <View aria-hidden style={getBoxStyle({ x: 0, y: 0, width: stage.width, height })}>
+      <Backdrop width={stage.width} height={height} horizonY={horizonY} />
+      {glowColor && !layout.isScrollable && (
+        <Picture box={glowBox} style={getBoxStyle(glowBox)}>
+          <Glow box={glowBox} color={glowColor} opacity={0.24} />
+        </Picture>
+      )}
+      <View style={getBoxStyle(stage)}>
+        <FlatList
+          // A new block remounts the list, so that it opens at the top again.
+          key={blocks.at(-1)?.id}
+          data={tileIndexes}
+          keyExtractor={String}
+          renderItem={({ item }) => (
+            <TowerTile base={base} storeys={storeys} index={item} contentHeight={contentHeight} />
+          )}
+          getItemLayout={(_, index) => ({
+            index,
+            length: TILE_HEIGHT,
+            offset: index * TILE_HEIGHT,
+          })}
+          initialNumToRender={Math.ceil(stage.height / TILE_HEIGHT)}
+          windowSize={3}
+          scrollEnabled={layout.isScrollable}
+          showsVerticalScrollIndicator={false}
+        />
+        {layout.isScrollable && (
+          <>
+            <EdgeFade
+              edge="top"
+              color={getSkyColor(scene, stage.y, horizonY)}
+              style={{ alignSelf: 'center', width: 2 * halfWidth + 4, height: TOWER_TOP_MARGIN }}
+            />
+            <EdgeFade
+              edge="bottom"
+              color={colors.background}
+              style={{ width: stage.width, height: BOTTOM_FADE_HEIGHT }}
+            />
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { alignItems: 'center' } });

@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import { Path } from 'react-native-svg';
+
+import { useTheme } from '@/components/themeContext';
+
+import { getBlockMinutes, type Block } from '../blockStack';
+import { getTowerPaths } from '../drawTower';
+import { Glow } from '../Glow';
+import { lightenColor } from '../materialColors';
+import { Paths } from '../Paths';
+import { getBothFacesPath, getCenteredBox, getPrismBox, getRhombusPath } from '../prism';
+import { AnimatedPicture } from './AnimatedPicture';
+import type { EndingFrame } from './endingTimeline';
+import type { SessionLayout } from './sessionLayout';
+
+interface FallingBlockProps {
+  layout: SessionLayout;
+  block: Block;
+  frame: DerivedValue<EndingFrame>;
+}
+
+/** The finished block or the gap on its way to the roof, with the flash and the ring of light. */
+export function FallingBlock({ layout, block, frame }: FallingBlockProps): ReactElement {
+  const { scene } = useTheme();
+  const { mold, roof, moldHeight } = layout;
+  const { colorHex } = block;
+  const height = (moldHeight * getBlockMinutes(block) * 60) / block.plannedSeconds;
+  const span = { bottom: 0, top: height };
+  const fallDistance = roof.y - mold.y;
+  const brightColor = lightenColor(colorHex, 0.8);
+
+  const blockBox = getPrismBox(mold, height, 2);
+  const flashBox = getCenteredBox(mold.x, mold.y - height / 2, layout.width, height + layout.width);
+  const ring = { ...roof, halfWidth: roof.halfWidth * 2 };
+  const ringBox = getPrismBox(ring, 0, 4);
+  const haloBox = getCenteredBox(
+    roof.x,
+    roof.y - height / 2,
+    layout.width,
+    height + layout.width * 0.8,
+  );
+
+  const fallStyle = useAnimatedStyle(() => {
+    const { fallProgress, towerOffsetY } = frame.get();
+    return { transform: [{ translateY: fallProgress * fallDistance + towerOffsetY }] };
+  });
+  // The squash is about the centre, so the translation keeps the base on the roof.
+  const blockStyle = useAnimatedStyle(() => {
+    const { blockOpacity, blockScaleY } = frame.get();
+    const translateY = ((1 - blockScaleY) * height) / 2;
+    return { opacity: blockOpacity, transform: [{ translateY }, { scaleY: blockScaleY }] };
+  });
+  const flashStyle = useAnimatedStyle(() => ({ opacity: frame.get().flashOpacity }));
+  const ringStyle = useAnimatedStyle(() => {
+    const { ringProgress } = frame.get();
+    return {
+      opacity: ringProgress > 0 ? 1 - ringProgress ** 2 : 0,
+      transform: [{ scale: 0.5 + 0.55 * ringProgress }],
+    };
+  });
+  const haloStyle = useAnimatedStyle(() => ({ opacity: frame.get().ringProgress }));
+
+  return (
+    <>
+      <AnimatedPicture box={haloBox} style={haloStyle}>
+        <Glow box={haloBox} color={colorHex} opacity={0.45} />
+      </AnimatedPicture>
+      <AnimatedPicture box={ringBox} style={ringStyle}>
+        <Glow box={ringBox} color={colorHex} opacity={1} />
+        <Path
+          d={getRhombusPath(ring, 0)}
+          fill={colorHex}
+          fillOpacity={0.14}
+          stroke={brightColor}
+          strokeWidth={3}
+          strokeLinejoin="round"
+        />
+      </AnimatedPicture>
+      <Animated.View style={[StyleSheet.absoluteFill, fallStyle]}>
+        <AnimatedPicture box={blockBox} style={blockStyle}>
+          <Paths paths={getTowerPaths(mold, [{ kind: 'block', block, ...span }], scene)} />
+        </AnimatedPicture>
+        <AnimatedPicture box={flashBox} style={flashStyle}>
+          <Glow box={flashBox} color={lightenColor(colorHex, 0.4)} opacity={0.8} />
+          <Path
+            d={getBothFacesPath(mold, span) + getRhombusPath(mold, height)}
+            fill={brightColor}
+          />
+        </AnimatedPicture>
+      </Animated.View>
+    </>
+  );
+}

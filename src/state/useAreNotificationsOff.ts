@@ -1,0 +1,24 @@
+import { useEffect, useState } from 'react';
+
+import type { NotificationPermission } from '@/services/Services';
+
+import { runInBackground } from './bestEffort';
+import { useServices } from './runtimeContext';
+import { useIsInForeground, useSetting } from './storeHooks';
+
+/** Checks again on each return to the app, which may be from the system settings. */
+export function useAreNotificationsOff(): boolean {
+  const { notifications } = useServices();
+  const isInForeground = useIsInForeground();
+  const hasAsked = useSetting('hasStartedSession');
+  const [areOff, setAreOff] = useState(false);
+
+  useEffect(() => {
+    // After one refusal Android could still ask, but the app asks only on the first Start.
+    const isOff = (permission: NotificationPermission): boolean =>
+      permission === 'denied' || (hasAsked && permission === 'undetermined');
+    if (isInForeground) runInBackground(notifications.getPermission().then(isOff).then(setAreOff));
+  }, [notifications, isInForeground, hasAsked]);
+
+  return areOff;
+}
