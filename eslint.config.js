@@ -85,7 +85,10 @@ module.exports = defineConfig([
     files: ['src/domain/**'],
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-imports': ['error', { paths: INDEX_IMPORTS, patterns: ['react*', 'expo*'] }],
+      'no-restricted-imports': [
+        'error',
+        { paths: INDEX_IMPORTS, patterns: ['react', 'react-*', 'expo', 'expo-*'] },
+      ],
     },
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },

@@ -65,7 +65,7 @@ export function Chip({
 
 const useStyles = createStylesHook(({ colors }) => ({
   chip: {
-    maxWidth: 220,
+    maxWidth: 200,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -65,5 +65,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radius.pill,
   },
-  selected: { backgroundColor: colors.thumb, paddingHorizontal: spacing.sm },
+  selected: { backgroundColor: colors.thumb },
 }));

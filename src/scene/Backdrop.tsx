@@ -14,7 +14,8 @@ import { Picture } from './Picture';
 import { clamp, getCenteredBox } from './prism';
 
 const SKY_MIDDLE_OFFSET = 0.55;
-const AREA_PER_STAR = 3600;
+const HEADER_HEIGHT = 156;
+const AREA_PER_STAR = 2400;
 
 interface BackdropProps {
   width: number;
@@ -38,7 +39,7 @@ function getStarPaths(width: number, skyHeight: number): PaintedPath[] {
     const [x, y] = [random() * width, random() * skyHeight];
     const isBright = random() < 0.18;
     // Headers sit in the upper left, where a star would read as punctuation.
-    if (x < width * 0.75 && y < skyHeight * 0.45) continue;
+    if (x < width * 0.75 && y < HEADER_HEIGHT) continue;
     const paint = isBright
       ? { opacity: 0.6, strokeWidth: 1.6 }
       : { opacity: 0.26, strokeWidth: 1.2 };
@@ -50,17 +51,39 @@ function getStarPaths(width: number, skyHeight: number): PaintedPath[] {
   return drawing.getPaths();
 }
 
-/** Returns a smooth ridge through evenly spaced `elevations`, filled down to `bottomY`. */
-function getRidgePath(width: number, y: number, elevations: number[], bottomY: number): string {
-  const step = width / (elevations.length - 1);
-  const curves = elevations.map((elevation, index) => {
-    const point = `${index * step} ${y - elevation}`;
-    const previous = elevations[index - 1];
-    if (previous === undefined) return `M${point}`;
-    const controlX = (index - 0.5) * step;
-    return `C${controlX} ${y - previous} ${controlX} ${y - elevation} ${point}`;
+/** A crest or a dip: its share of the width, and its height above the horizon. */
+type RidgePoint = readonly [widthRatio: number, elevation: number];
+
+const FAR_RIDGE: RidgePoint[] = [
+  [-0.3, 14],
+  [0.1, 33],
+  [0.47, 11],
+  [0.89, 38],
+  [1.3, 16],
+];
+const NEAR_RIDGE: RidgePoint[] = [
+  [-0.2, -3],
+  [0.22, 6],
+  [0.6, -3],
+  [1.05, 9],
+];
+
+/** Returns a smooth line through `points`, filled down to `bottomY`. */
+function getRidgePath(
+  points: RidgePoint[],
+  width: number,
+  horizonY: number,
+  bottomY: number,
+): string {
+  const curves = points.map(([widthRatio, elevation], index) => {
+    const [x, y] = [widthRatio * width, horizonY - elevation];
+    const previous = points[index - 1];
+    if (!previous) return `M${x} ${bottomY}V${y}`;
+    const handleLength = (x - previous[0] * width) * 0.4;
+    const firstHandle = `${previous[0] * width + handleLength} ${horizonY - previous[1]}`;
+    return `C${firstHandle} ${x - handleLength} ${y} ${x} ${y}`;
   });
-  return `${curves.join('')}V${bottomY}H0z`;
+  return `${curves.join('')}V${bottomY}z`;
 }
 
 /** Sky, stars, hills and ground. It fills its parent, whose proportions must match. */
@@ -82,7 +105,7 @@ export function Backdrop({ width, height, horizonY }: BackdropProps): ReactEleme
       </Defs>
       <Rect width={width} height={horizonY + 8} fill={`url(#${id}sky)`} />
       {scene.hasStars && (
-        <Paths paths={getStarPaths(width, Math.min(horizonY * 0.82, height * 0.7))} />
+        <Paths paths={getStarPaths(width, Math.min(horizonY * 0.8, height * 0.6))} />
       )}
       {horizonY < height && (
         <>
@@ -92,14 +115,11 @@ export function Backdrop({ width, height, horizonY }: BackdropProps): ReactEleme
             opacity={scene.horizonGlowOpacity}
           />
           <Path
-            d={getRidgePath(width, horizonY, [28, 33, 13, 12, 38, 30], horizonY + 8)}
+            d={getRidgePath(FAR_RIDGE, width, horizonY, horizonY + 8)}
             fill={scene.hills}
             fillOpacity={0.72}
           />
-          <Path
-            d={getRidgePath(width, horizonY, [1, 7, -2, 2, 10], height)}
-            fill={`url(#${id}ground)`}
-          />
+          <Path d={getRidgePath(NEAR_RIDGE, width, horizonY, height)} fill={`url(#${id}ground)`} />
         </>
       )}
     </Picture>

@@ -38,7 +38,7 @@ export function BlockPreview({
     return { id: `preview ${index}`, colorHex, material, plannedSeconds, status: 'completed' };
   });
   const storeys = stackBlocks(blocks, minutes > 30 ? 0.85 : 1.35);
-  const glowMargin = hasGlow ? 44 : 0;
+  const glowMargin = hasGlow ? 38 : 0;
   const box = getPrismBox(BASE, getStackHeight(storeys), 1 + glowMargin);
   const zoom = width / (2 * BASE.halfWidth);
   const glowColor = colors.at(-1);

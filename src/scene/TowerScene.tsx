@@ -107,12 +107,13 @@ export function TowerScene({ blocks, stage }: TowerSceneProps): ReactElement {
             <EdgeFade
               edge="top"
               color={getSkyColor(scene, stage.y, horizonY)}
+              innerColor={getSkyColor(scene, stage.y + TOWER_TOP_MARGIN, horizonY)}
               style={{ alignSelf: 'center', width: 2 * halfWidth + 4, height: TOWER_TOP_MARGIN }}
             />
             <EdgeFade
               edge="bottom"
               color={colors.background}
-              style={{ width: stage.width, height: BOTTOM_FADE_HEIGHT }}
+              style={{ width: stage.width, height: BOTTOM_FADE_HEIGHT, bottom: -1 }}
             />
           </>
         )}

@@ -13,6 +13,7 @@ import {
   LEFT,
   SIDES,
   type Footprint,
+  type Side,
   type Span,
 } from './prism';
 
@@ -37,15 +38,23 @@ export function getInnerSpan(row: Span, ratio: number, maxHeight = Infinity): Sp
   return { bottom: middle - halfHeight, top: middle + halfHeight };
 }
 
-/** Returns `count` windows for each face. `fillRatio` is a window's share of its column. */
-function listWindowPaths(base: Footprint, span: Span, count: number, fillRatio: number): string[] {
+/** Returns `count` windows of one face. `fillRatio` is a window's share of its column. */
+function listWindowPaths(
+  base: Footprint,
+  side: Side,
+  span: Span,
+  count: number,
+  fillRatio: number,
+): string[] {
   const pitch = (1 - 2 * FACE_MARGIN) / count;
-  return SIDES.flatMap((side) =>
-    Array.from({ length: count }, (_, index) => {
-      const from = FACE_MARGIN + pitch * (index + (1 - fillRatio) / 2);
-      return getFacePath(base, side, span, from, from + pitch * fillRatio);
-    }),
-  );
+  return Array.from({ length: count }, (_, index) => {
+    const from = FACE_MARGIN + pitch * (index + (1 - fillRatio) / 2);
+    return getFacePath(base, side, span, from, from + pitch * fillRatio);
+  });
+}
+
+function getWindowsPath(base: Footprint, span: Span, count: number, fillRatio: number): string {
+  return SIDES.flatMap((side) => listWindowPaths(base, side, span, count, fillRatio)).join('');
 }
 
 function getWindowPaint(color: string, opacity = 1): Paint {
@@ -64,14 +73,16 @@ function drawSheen({ drawing, base, row }: FacadeRow, opacity: number): void {
 
 function drawPlainRow({ drawing, base, row, random }: FacadeRow): void {
   const span = getInnerSpan(row, 0.38, base.halfWidth * 0.17);
-  let litPath = '';
-  let unlitPath = '';
-  for (const path of listWindowPaths(base, span, base.halfWidth < 30 ? 4 : 5, 0.62)) {
-    if (random() < LIT_WINDOW_RATIO) litPath += path;
-    else unlitPath += path;
+  for (const side of SIDES) {
+    let litPath = '';
+    let unlitPath = '';
+    for (const path of listWindowPaths(base, side, span, base.halfWidth < 36 ? 4 : 5, 0.62)) {
+      if (random() < LIT_WINDOW_RATIO) litPath += path;
+      else unlitPath += path;
+    }
+    drawing.addShape(getWindowPaint(white, side === LEFT ? 0.84 : 0.66), litPath);
+    drawing.addShape(getWindowPaint(white, 0.28), unlitPath);
   }
-  drawing.addShape(getWindowPaint(white, 0.86), litPath);
-  drawing.addShape(getWindowPaint(white, 0.3), unlitPath);
 }
 
 function drawMarbleRow({ drawing, base, row, colorHex, random }: FacadeRow): void {
@@ -83,10 +94,12 @@ function drawMarbleRow({ drawing, base, row, colorHex, random }: FacadeRow): voi
     });
     return `M${points.join('L')}`;
   });
-  const veinPaint = { zIndex: Z_INDEX.texture, color: '#8A86A0', opacity: 0.4, strokeWidth: 0.5 };
+  const veinPaint = { zIndex: Z_INDEX.texture, color: '#8A86A0', opacity: 0.55, strokeWidth: 0.6 };
   drawing.addShape(veinPaint, veinPaths.join(''));
-  const slitPaths = listWindowPaths(base, getInnerSpan(row, 0.56), 6, 0.42);
-  drawing.addShape(getWindowPaint(colorHex), slitPaths.join(''));
+  drawing.addShape(
+    getWindowPaint(colorHex),
+    getWindowsPath(base, getInnerSpan(row, 0.56), 6, 0.42),
+  );
 }
 
 function drawGraniteRow({ drawing, base, row, colorHex, random }: FacadeRow): void {
@@ -103,7 +116,7 @@ function drawGraniteRow({ drawing, base, row, colorHex, random }: FacadeRow): vo
     drawing.addShape(paint, specklePaths.join(''));
   }
   const span = getInnerSpan(row, 0.46, base.halfWidth * 0.19);
-  drawing.addShape(getWindowPaint(colorHex), listWindowPaths(base, span, 3, 0.6).join(''));
+  drawing.addShape(getWindowPaint(colorHex), getWindowsPath(base, span, 3, 0.6));
 }
 
 function drawBronzeRow(facadeRow: FacadeRow): void {
@@ -120,8 +133,10 @@ function drawBronzeRow(facadeRow: FacadeRow): void {
 function drawGlassRow(facadeRow: FacadeRow): void {
   const { drawing, base, row } = facadeRow;
   drawSheen(facadeRow, 0.16);
-  const panePaths = listWindowPaths(base, getInnerSpan(row, 0.66), 4, 0.8);
-  drawing.addShape(getWindowPaint(white, 0.3), panePaths.join(''));
+  drawing.addShape(
+    getWindowPaint(white, 0.3),
+    getWindowsPath(base, getInnerSpan(row, 0.66), 4, 0.8),
+  );
   const edgePaint = { zIndex: Z_INDEX.edge, color: white, opacity: 0.7, strokeWidth: 0.7 };
   drawing.addShape(edgePaint, getOutlinePath(base, row));
 }
@@ -129,15 +144,10 @@ function drawGlassRow(facadeRow: FacadeRow): void {
 function drawObsidianRow(facadeRow: FacadeRow): void {
   const { drawing, base, row, colorHex } = facadeRow;
   drawSheen(facadeRow, 0.05);
-  const glowPaths = [0.72, 0.46, 0.26].map((ratio) =>
-    getBothFacesPath(base, getInnerSpan(row, ratio)),
-  );
-  // Each step of the glow has its own z-index: merged into one path, they would not add up.
-  glowPaths.forEach((path, index) => {
-    drawing.addShape({ zIndex: Z_INDEX.texture + index / 10, color: colorHex, opacity: 0.1 }, path);
-  });
+  const glowPaint = { zIndex: Z_INDEX.texture, color: colorHex, opacity: 0.2 };
+  drawing.addShape(glowPaint, getBothFacesPath(base, getInnerSpan(row, 0.4)));
   const linePath = getBothFacesPath(base, getInnerSpan(row, 0.2, base.halfWidth * 0.045));
-  drawing.addShape({ zIndex: Z_INDEX.edge, color: colorHex }, linePath);
+  drawing.addShape(getWindowPaint(colorHex), linePath);
 }
 
 const ROW_PAINTERS: Record<Material, (facadeRow: FacadeRow) => void> = {

@@ -35,7 +35,12 @@ export function drawRoof(
   drawing.addShape({ zIndex: Z_INDEX.face, color, opacity }, getRhombusPath(base, level));
 }
 
-function drawBlock(drawing: Drawing, base: Footprint, storey: StackedBlock, isTop: boolean): void {
+function drawBlock(
+  drawing: Drawing,
+  base: Footprint,
+  storey: StackedBlock,
+  hasRoof: boolean,
+): void {
   const { material, colorHex } = storey.block;
   const colors = getMaterialColors(material, colorHex);
   const { opacity } = colors;
@@ -62,7 +67,7 @@ function drawBlock(drawing: Drawing, base: Footprint, storey: StackedBlock, isTo
     const stripePath = getBothFacesPath(base, getInnerSpan(storey, 0.5));
     drawing.addShape({ zIndex: Z_INDEX.window, color: colorHex }, stripePath);
   }
-  if (isTop) drawRoof(drawing, base, storey.top, colors.top, opacity);
+  if (hasRoof) drawRoof(drawing, base, storey.top, colors.top, opacity);
 }
 
 function drawGap(
@@ -72,17 +77,16 @@ function drawGap(
   isTop: boolean,
   colors: SceneColors,
 ): void {
-  // The floor also hides the sky, which would otherwise show through the hollow block below.
-  if (span.bottom > 0) {
-    const floorPaint = { zIndex: Z_INDEX.floor, color: colors.ground };
-    drawing.addShape(floorPaint, getRhombusPath(base, span.bottom));
-  }
   const color = colors.gapOutline;
   drawing.addShape({ zIndex: Z_INDEX.face, color, opacity: 0.14 }, getBothFacesPath(base, span));
   drawing.addShape(
     { zIndex: Z_INDEX.edge, color, strokeWidth: Math.min(base.halfWidth / 50, 1.2) },
     getOutlinePath(base, span) + (isTop ? getBackEdgePath(base, span.top) : ''),
   );
+}
+
+function isSolid(storey: Storey): boolean {
+  return storey.kind === 'band' ? storey.colorHex !== null : storey.block.status === 'completed';
 }
 
 /** Adds the storeys that overlap `visibleSpan` to `drawing`. */
@@ -93,19 +97,27 @@ export function drawStoreys(
   colors: SceneColors,
   visibleSpan: Span = { bottom: -Infinity, top: Infinity },
 ): void {
-  for (const storey of storeys) {
-    if (storey.top < visibleSpan.bottom || storey.bottom > visibleSpan.top) continue;
-    const isTop = storey === storeys.at(-1);
+  // Gaps above the top block are open to the sky, so its roof shows through them.
+  const roofIndex = storeys.findLastIndex(isSolid);
+  storeys.forEach((storey, index) => {
+    if (storey.top < visibleSpan.bottom || storey.bottom > visibleSpan.top) return;
+    const hasRoof = index === roofIndex;
     if (storey.kind === 'band') {
       const bandColors = storey.colorHex === null ? colors.stone : getFlatColors(storey.colorHex);
       drawFaces(drawing, base, storey, bandColors);
-      if (isTop) drawRoof(drawing, base, storey.top, bandColors.top);
-    } else if (storey.block.status === 'completed') {
-      drawBlock(drawing, base, storey, isTop);
+      if (hasRoof) drawRoof(drawing, base, storey.top, bandColors.top);
+    } else if (isSolid(storey)) {
+      drawBlock(drawing, base, storey, hasRoof);
     } else {
-      drawGap(drawing, base, storey, isTop, colors);
+      if (index < roofIndex) {
+        drawing.addShape(
+          { zIndex: Z_INDEX.floor, color: colors.ground },
+          getRhombusPath(base, storey.bottom),
+        );
+      }
+      drawGap(drawing, base, storey, index === storeys.length - 1, colors);
     }
-  }
+  });
 }
 
 export function getTowerPaths(

@@ -1,5 +1,5 @@
 /** Paint order. The faces of stacked blocks never overlap, so a whole tower shares one order. */
-export const Z_INDEX = { floor: 0, face: 1, texture: 2, window: 3, shade: 4, edge: 5 } as const;
+export const Z_INDEX = { floor: 0, face: 1, texture: 2, shade: 3, window: 4, edge: 5 } as const;
 
 /** The gradients that light a left face and shade a right one. */
 export type FaceGradient = 'highlight' | 'shade';

@@ -45,7 +45,7 @@ export function CityScreen(): ReactElement {
 
   return (
     <View onLayout={handleScreenLayout} style={styles.screen}>
-      <View style={{ height: insets.top, backgroundColor: scene.sky[0] }} />
+      <View style={[styles.statusBar, { height: insets.top + 1, backgroundColor: scene.sky[0] }]} />
       <ScrollView bounces={false}>
         <View>
           {screen && header && (
@@ -99,6 +99,8 @@ export function CityScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  // It overlaps the sky by a point, so that no hairline opens between them.
+  statusBar: { marginBottom: -1, zIndex: 1 },
   header: {
     flexDirection: 'row',
     alignItems: 'flex-start',

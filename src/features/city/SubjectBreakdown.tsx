@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { ColorDot } from '@/components/ColorDot';
 import { Text } from '@/components/Text';
 import { radius, spacing } from '@/components/theme';
-import { useTheme } from '@/components/themeContext';
 import { sumSeconds } from '@/domain/city';
 import type { MonthKey } from '@/domain/monthKey';
 import { formatHours } from '@/i18n/format';
 import { useSubjectTotals } from '@/state/historyQueries';
+
+const BAR_LENGTH = 320;
+const SEAM_LENGTH = 2;
 
 interface SubjectBreakdownProps {
   monthKey: MonthKey;
@@ -18,26 +20,21 @@ interface SubjectBreakdownProps {
 
 /** Hours by subject as a stacked bar, and a legend in the same order. */
 export function SubjectBreakdown({ monthKey, totalSeconds }: SubjectBreakdownProps): ReactElement {
-  const { colors } = useTheme();
   const totals = useSubjectTotals(monthKey, monthKey);
-  const getPercent = (seconds: number): string => `${(100 * seconds) / totalSeconds}%`;
+
+  function getSegmentPath(index: number): string {
+    const start = (BAR_LENGTH * sumSeconds(totals.slice(0, index))) / totalSeconds;
+    const end = (BAR_LENGTH * sumSeconds(totals.slice(0, index + 1))) / totalSeconds;
+    const seam = index === 0 ? 0 : Math.min(SEAM_LENGTH, (end - start) / 2);
+    return `M${start + seam} 0H${end}V1H${start + seam}z`;
+  }
 
   return (
     <View style={styles.breakdown}>
       <View aria-hidden style={styles.bar}>
-        <Svg width="100%" height="100%">
-          {totals.map((total, index) => (
-            // The stroke parts the segments; its top and bottom lie outside the bar.
-            <Rect
-              key={total.subjectId}
-              x={getPercent(sumSeconds(totals.slice(0, index)))}
-              y="-50%"
-              width="200%"
-              height="200%"
-              fill={total.colorHex}
-              stroke={colors.surface}
-              strokeWidth={index === 0 ? 0 : 2}
-            />
+        <Svg width="100%" height="100%" viewBox={`0 0 ${BAR_LENGTH} 1`} preserveAspectRatio="none">
+          {totals.map(({ subjectId, colorHex }, index) => (
+            <Path key={subjectId} d={getSegmentPath(index)} fill={colorHex} />
           ))}
         </Svg>
       </View>

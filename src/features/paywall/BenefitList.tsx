@@ -36,7 +36,7 @@ export function BenefitList({
 }
 
 const styles = StyleSheet.create({
-  list: { alignSelf: 'center', maxWidth: '100%', gap: spacing.sm - 2 },
+  list: { alignSelf: 'center', maxWidth: '100%', gap: spacing.sm - 2, marginBottom: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   label: { flexShrink: 1 },
 });

@@ -7,7 +7,7 @@ import { useLayoutBox } from '@/components/useLayoutBox';
 import { Backdrop } from '@/scene/Backdrop';
 import { MaterialSkyline } from '@/scene/MaterialSkyline';
 
-const MIN_HEIGHT = 104;
+const MIN_HEIGHT = 96;
 
 /** Takes whatever height the offer leaves free. */
 export function PaywallHero(): ReactElement {

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
@@ -22,12 +22,16 @@ import { useStoreRequest } from './useStoreRequest';
 
 const text = strings.paywall;
 
+/** On a lower window the plans come before the benefits, so that every price shows without scrolling. */
+const FULL_OFFER_MIN_HEIGHT = 720;
+
 export function PaywallScreen(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const params = useLocalSearchParams<{ benefit?: string }>();
   const { plansState, selectedPlan, selectPeriod, reloadPlans } = usePlans();
   const { pendingRequest, message, buyPlan, restore, manageSubscription } = useStoreRequest();
+  const arePlansFirst = useWindowDimensions().height < FULL_OFFER_MIN_HEIGHT;
   const isBusy = pendingRequest !== null;
 
   // A purchase that has just succeeded keeps its screen while the Paywall closes.
@@ -57,7 +61,7 @@ export function PaywallScreen(): ReactElement {
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
       <ScrollView bounces={false} tabIndex={0} contentContainerStyle={styles.scrollContent}>
         <PaywallHero />
-        <View style={styles.content}>
+        <View style={[styles.content, activePlan && styles.activeContent]}>
           <View>
             {leadBenefit && (
               <Text variant="overline" color="primaryText" isCentered>
@@ -71,7 +75,7 @@ export function PaywallScreen(): ReactElement {
               {activePlan ? text.activePlan(activePlan) : text.alwaysFree}
             </Text>
           </View>
-          <BenefitList leadBenefit={leadBenefit} />
+          {!arePlansFirst && <BenefitList leadBenefit={leadBenefit} />}
           {!activePlan && (
             <PlanPicker
               plansState={plansState}
@@ -80,6 +84,7 @@ export function PaywallScreen(): ReactElement {
               onSelect={selectPeriod}
             />
           )}
+          {arePlansFirst && <BenefitList leadBenefit={leadBenefit} />}
         </View>
       </ScrollView>
       <View style={styles.footer}>
@@ -113,6 +118,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   scrollContent: { flexGrow: 1 },
   content: { gap: spacing.md + 2, paddingHorizontal: spacing.screen, paddingBottom: spacing.xs },
+  activeContent: { gap: spacing.xl, paddingVertical: spacing.xl },
   tagline: { marginTop: 2 },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
   links: {

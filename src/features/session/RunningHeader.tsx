@@ -43,7 +43,7 @@ export function RunningHeader({
         <Text role="heading" variant="bodyStrong" numberOfLines={1} style={styles.name}>
           {subject.name}
         </Text>
-        <Text variant="bodyStrong" color="textSecondary">
+        <Text variant="bodyStrong" color="textSecondary" style={styles.length}>
           · {strings.tower.minutes(session.plannedSeconds / MINUTE_SECONDS)}
         </Text>
       </View>
@@ -61,6 +61,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   header: { alignItems: 'center', gap: spacing.md },
   title: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flexShrink: 1 },
+  length: { flexShrink: 0 },
   hint: { marginTop: -spacing.sm },
   timeLabel: {
     paddingHorizontal: spacing.md + 2,

@@ -1,54 +1,68 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { fixedColors, spacing } from '@/components/theme';
-import { useTheme } from '@/components/themeContext';
+import { fixedColors, radius, spacing } from '@/components/theme';
+import { createStylesHook } from '@/components/themeContext';
 import { useGuardedSave } from '@/components/toastContext';
+import { Touchable } from '@/components/Touchable';
 import { useActions } from '@/state/runtimeContext';
 import { useSetting } from '@/state/storeHooks';
 
 import { RowLabel, type RowLabelProps } from './RowLabel';
 
+const THUMB_SIZE = 24;
+const THUMB_TRAVEL = 18;
+const TRACK_PADDING = 3;
+
 interface PreferenceSwitchProps extends RowLabelProps {
   preference: 'isBreakOfferEnabled' | 'isEndSoundEnabled' | 'isKeepAwakeEnabled';
 }
 
+/** The whole row is the switch: the platforms' own control is lower than a touch target. */
 export function PreferenceSwitch({ icon, label, preference }: PreferenceSwitchProps): ReactElement {
-  const { colors } = useTheme();
+  const styles = useStyles();
   const { savePreferences } = useActions();
   const save = useGuardedSave();
   const isOn = useSetting(preference);
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],
+  }));
 
   function togglePreference(): void {
-    save(() => savePreferences({ [preference]: !isOn }));
+    const changes = { [preference]: !isOn };
+    save(() => savePreferences(changes));
   }
 
   return (
-    <View style={styles.row}>
-      {/* The label extends the switch's touch target. A screen reader finds the switch alone. */}
-      <Pressable
-        aria-hidden
-        accessible={false}
-        tabIndex={-1}
-        onPress={togglePreference}
-        style={styles.label}
-      >
-        <RowLabel icon={icon} label={label} />
-      </Pressable>
-      <View>
-        <Switch
-          aria-label={label}
-          value={isOn}
-          onValueChange={togglePreference}
-          trackColor={{ false: colors.switchOff, true: colors.primary }}
-          thumbColor={fixedColors.white}
-        />
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={isOn}
+      onPress={togglePreference}
+      style={styles.row}
+    >
+      <RowLabel icon={icon} label={label} />
+      <View style={[styles.track, isOn && styles.trackOn]}>
+        <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>
-    </View>
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingEnd: spacing.lg },
-  label: { flex: 1, flexDirection: 'row' },
-});
+  track: {
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
+    padding: TRACK_PADDING,
+    borderRadius: radius.pill,
+    backgroundColor: colors.switchOff,
+  },
+  trackOn: { backgroundColor: colors.primary },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radius.pill,
+    backgroundColor: fixedColors.white,
+  },
+}));

@@ -82,7 +82,8 @@ export function ShareFrame({ poster, width, ref }: ShareFrameProps): ReactElemen
   const { skyline, legend, completedSeconds } = poster;
   const unit = width / POSTER.width;
   const line = { unit, x: POSTER.margin, width: POSTER.width - 2 * POSTER.margin };
-  const columnWidth = line.width / legend.columnCount;
+  // The last column may run into the margin, which spreads the columns evenly to the eye.
+  const columnWidth = (line.width + POSTER.margin / 2) / legend.columnCount;
   const legendTop = POSTER.legendBottom - legend.height;
 
   return (

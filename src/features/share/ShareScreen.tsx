@@ -134,6 +134,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: spacing.xs,

@@ -9,9 +9,9 @@ import {
 } from '@/state/historyQueries';
 import { useCurrentMonthKey } from '@/state/storeHooks';
 
+import { createDenseSkyline } from './createDenseSkyline';
 import { createPosterLegend, type PosterLegend } from './posterLegend';
 import {
-  createDenseSkyline,
   createDetailedSkyline,
   MAX_DETAILED_MONTH_COUNT,
   type PosterSkyline,

@@ -109,5 +109,9 @@ export function SubjectForm({ subject, initialDraft }: SubjectFormProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  preview: { alignItems: 'center', paddingTop: spacing.xxl, paddingBottom: spacing.lg },
+  preview: {
+    alignItems: 'center',
+    paddingTop: spacing.xxl + spacing.sm,
+    paddingBottom: spacing.lg,
+  },
 });

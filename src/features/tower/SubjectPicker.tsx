@@ -6,9 +6,16 @@ import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { openPaywall } from '@/components/openPaywall';
 import { spacing } from '@/components/theme';
+import { useTheme } from '@/components/themeContext';
 import { useGuardedSave } from '@/components/toastContext';
-import { getSelectedSubject, isSubjectReadOnly, type Subject } from '@/domain/subject';
+import {
+  FREE_SUBJECT_LIMIT,
+  getSelectedSubject,
+  isSubjectReadOnly,
+  type Subject,
+} from '@/domain/subject';
 import { strings } from '@/i18n/strings';
+import { EdgeFade } from '@/scene/EdgeFade';
 import { useActions } from '@/state/runtimeContext';
 import { useIsPro, useSetting } from '@/state/storeHooks';
 
@@ -17,6 +24,7 @@ const SCROLL_MARGIN = 64;
 
 export function SubjectPicker({ subjects }: { subjects: Subject[] }): ReactElement {
   const { savePreferences } = useActions();
+  const { colors } = useTheme();
   const save = useGuardedSave();
   const isPro = useIsPro();
   const selectedId = getSelectedSubject(subjects, useSetting('lastSubjectId'), isPro)?.id;
@@ -30,38 +38,48 @@ export function SubjectPicker({ subjects }: { subjects: Subject[] }): ReactEleme
 
   return (
     <View style={styles.row}>
-      <ScrollView
-        ref={scrollRef}
-        horizontal
-        role="radiogroup"
-        aria-label={strings.tower.subject}
-        alwaysBounceHorizontal={false}
-        showsHorizontalScrollIndicator={false}
-        style={styles.scroll}
-        contentContainerStyle={styles.chips}
-      >
-        {subjects.map((subject) => {
-          const { id, name } = subject;
-          const isLocked = isSubjectReadOnly(subject, subjects, isPro);
-          return (
-            <Chip
-              key={id}
-              label={name}
-              colorHex={subject.colorHex}
-              isSelected={id === selectedId}
-              isLocked={isLocked}
-              accessibilityLabel={isLocked ? strings.common.needsPro(name) : name}
-              onPress={() => {
-                if (isLocked) openPaywall('subjects');
-                else save(() => savePreferences({ lastSubjectId: id }));
-              }}
-              onLayout={({ nativeEvent: { layout } }) => {
-                setChipOffsets((offsets) => ({ ...offsets, [id]: layout.x }));
-              }}
+      <View style={styles.scroll}>
+        <ScrollView
+          ref={scrollRef}
+          horizontal
+          alwaysBounceHorizontal={false}
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={[styles.chips, styles.scrollContent]}
+        >
+          <View role="radiogroup" aria-label={strings.tower.subject} style={styles.chips}>
+            {subjects.map((subject) => {
+              const { id, name } = subject;
+              const isLocked = isSubjectReadOnly(subject, subjects, isPro);
+              return (
+                <Chip
+                  key={id}
+                  label={name}
+                  colorHex={subject.colorHex}
+                  isSelected={id === selectedId}
+                  isLocked={isLocked}
+                  accessibilityLabel={isLocked ? strings.common.needsPro(name) : name}
+                  onPress={() => {
+                    if (isLocked) openPaywall('subjects');
+                    else save(() => savePreferences({ lastSubjectId: id }));
+                  }}
+                  onLayout={({ nativeEvent: { layout } }) => {
+                    setChipOffsets((offsets) => ({ ...offsets, [id]: layout.x }));
+                  }}
+                />
+              );
+            })}
+          </View>
+          {subjects.length < FREE_SUBJECT_LIMIT && (
+            <IconButton
+              icon="add"
+              variant="outlined"
+              accessibilityLabel={strings.subjects.add}
+              onPress={() => router.navigate('/subject/new')}
             />
-          );
-        })}
-      </ScrollView>
+          )}
+        </ScrollView>
+        <EdgeFade edge="right" color={colors.background} style={styles.fade} />
+      </View>
       <IconButton
         icon="options-outline"
         variant="outlined"
@@ -73,7 +91,9 @@ export function SubjectPicker({ subjects }: { subjects: Subject[] }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
   scroll: { flex: 1, marginStart: -spacing.screen },
-  chips: { gap: spacing.sm, paddingStart: spacing.screen },
+  scrollContent: { paddingStart: spacing.screen, paddingEnd: spacing.lg },
+  chips: { flexDirection: 'row', gap: spacing.sm },
+  fade: { width: spacing.lg, height: '100%' },
 });

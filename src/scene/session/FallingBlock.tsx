@@ -13,6 +13,7 @@ import { Paths } from '../Paths';
 import { getBothFacesPath, getCenteredBox, getPrismBox, getRhombusPath } from '../prism';
 import { AnimatedPicture } from './AnimatedPicture';
 import type { EndingFrame } from './endingTimeline';
+import { LandingLight } from './LandingLight';
 import type { SessionLayout } from './sessionLayout';
 
 interface FallingBlockProps {
@@ -21,26 +22,19 @@ interface FallingBlockProps {
   frame: DerivedValue<EndingFrame>;
 }
 
-/** The finished block or the gap on its way to the roof, with the flash and the ring of light. */
+/** The finished block or the gap on its way to the roof, with the flash in which the light sets. */
 export function FallingBlock({ layout, block, frame }: FallingBlockProps): ReactElement {
   const { scene } = useTheme();
   const { mold, roof, moldHeight } = layout;
   const { colorHex } = block;
-  const height = (moldHeight * getBlockMinutes(block) * 60) / block.plannedSeconds;
+  // A block is as high as its mold, and a gap as high as it will be in the tower.
+  const height = block.status === 'completed' ? moldHeight : getBlockMinutes(block) * layout.scale;
   const span = { bottom: 0, top: height };
   const fallDistance = roof.y - mold.y;
   const brightColor = lightenColor(colorHex, 0.8);
 
   const blockBox = getPrismBox(mold, height, 2);
   const flashBox = getCenteredBox(mold.x, mold.y - height / 2, layout.width, height + layout.width);
-  const ring = { ...roof, halfWidth: roof.halfWidth * 2 };
-  const ringBox = getPrismBox(ring, 0, 4);
-  const haloBox = getCenteredBox(
-    roof.x,
-    roof.y - height / 2,
-    layout.width,
-    height + layout.width * 0.8,
-  );
 
   const fallStyle = useAnimatedStyle(() => {
     const { fallProgress, towerOffsetY } = frame.get();
@@ -53,31 +47,12 @@ export function FallingBlock({ layout, block, frame }: FallingBlockProps): React
     return { opacity: blockOpacity, transform: [{ translateY }, { scaleY: blockScaleY }] };
   });
   const flashStyle = useAnimatedStyle(() => ({ opacity: frame.get().flashOpacity }));
-  const ringStyle = useAnimatedStyle(() => {
-    const { ringProgress } = frame.get();
-    return {
-      opacity: ringProgress > 0 ? 1 - ringProgress ** 2 : 0,
-      transform: [{ scale: 0.5 + 0.55 * ringProgress }],
-    };
-  });
-  const haloStyle = useAnimatedStyle(() => ({ opacity: frame.get().ringProgress }));
 
   return (
     <>
-      <AnimatedPicture box={haloBox} style={haloStyle}>
-        <Glow box={haloBox} color={colorHex} opacity={0.45} />
-      </AnimatedPicture>
-      <AnimatedPicture box={ringBox} style={ringStyle}>
-        <Glow box={ringBox} color={colorHex} opacity={1} />
-        <Path
-          d={getRhombusPath(ring, 0)}
-          fill={colorHex}
-          fillOpacity={0.14}
-          stroke={brightColor}
-          strokeWidth={3}
-          strokeLinejoin="round"
-        />
-      </AnimatedPicture>
+      {block.status === 'completed' && (
+        <LandingLight layout={layout} colorHex={colorHex} frame={frame} />
+      )}
       <Animated.View style={[StyleSheet.absoluteFill, fallStyle]}>
         <AnimatedPicture box={blockBox} style={blockStyle}>
           <Paths paths={getTowerPaths(mold, [{ kind: 'block', block, ...span }], scene)} />

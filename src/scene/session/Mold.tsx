@@ -5,7 +5,7 @@ import Animated, {
   type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { Glow } from '../Glow';
 import { lightenColor } from '../materialColors';
@@ -82,13 +82,7 @@ export function Mold({ layout, colorHex, progress, frame }: MoldProps): ReactEle
             <Stop offset="1" stopColor={edgeColor} stopOpacity={0.7} />
           </LinearGradient>
         </Defs>
-        <Rect
-          x={x - 0.6}
-          y={cableTopY}
-          width={1.2}
-          height={hookY - cableTopY}
-          fill={`url(#${id})`}
-        />
+        <Path d={`M${x - 0.6} ${cableTopY}h1.2V${hookY}h-1.2z`} fill={`url(#${id})`} />
         <Path
           d={`M${x - halfWidth} ${topY}L${x} ${hookY}L${x + halfWidth} ${topY}M${x} ${hookY}V${topY - cornerDepth}`}
           fill="none"
