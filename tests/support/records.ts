@@ -47,3 +47,8 @@ export function buildSession(overrides: Partial<Session> = {}): Session {
 export function buildSubjects(...names: string[]): Subject[] {
   return names.map((name, sortIndex) => buildSubject({ name, sortIndex }));
 }
+
+/** Returns one session at 08:00 on the 10th of each month, such as `2026-08`. */
+export function buildMonthlySessions(...monthKeys: string[]): Session[] {
+  return monthKeys.map((key) => buildSession({ startedAt: Date.parse(`${key}-10T08:00`) }));
+}
