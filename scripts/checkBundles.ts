@@ -1,12 +1,8 @@
 import assert from 'node:assert/strict';
-import { existsSync, mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { existsSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { runExpoCli } from './runExpoCli';
-
-const ROOT_DIRECTORY = path.join(__dirname, '..');
-const DIST_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist');
+const DIST_DIRECTORY = path.join(__dirname, '..', 'dist');
 const PLATFORMS = ['ios', 'android'] as const;
 const MEGABYTE = 1_000_000;
 const MAX_ANDROID_BYTES = 6.5 * MEGABYTE;
@@ -22,8 +18,8 @@ interface PlatformExport {
   assets: { path: string }[];
 }
 
-function readPlatformExport(exportDirectory: string, platform: Platform): PlatformExport {
-  const metadataPath = path.join(exportDirectory, 'metadata.json');
+function readPlatformExport(platform: Platform): PlatformExport {
+  const metadataPath = path.join(DIST_DIRECTORY, 'metadata.json');
   assert(existsSync(metadataPath), `${metadataPath} does not exist. Run \`npm run build\` first.`);
   const { fileMetadata } = JSON.parse(readFileSync(metadataPath, 'utf8')) as {
     fileMetadata: Partial<Record<Platform, PlatformExport>>;
@@ -35,14 +31,14 @@ function readPlatformExport(exportDirectory: string, platform: Platform): Platfo
 
 function checkHermesBundles(): void {
   for (const platform of PLATFORMS) {
-    const { bundle } = readPlatformExport(DIST_DIRECTORY, platform);
+    const { bundle } = readPlatformExport(platform);
     const magicHex = readFileSync(path.join(DIST_DIRECTORY, bundle)).toString('hex', 0, 8);
     assert(magicHex === HERMES_MAGIC_HEX, `${bundle} is not Hermes bytecode.`);
   }
 }
 
 function checkAndroidSize(): void {
-  const { bundle, assets } = readPlatformExport(DIST_DIRECTORY, 'android');
+  const { bundle, assets } = readPlatformExport('android');
   const filePaths = new Set([bundle, ...assets.map((asset) => asset.path)]);
   const totalBytes = [...filePaths]
     .map((filePath) => statSync(path.join(DIST_DIRECTORY, filePath)).size)
@@ -52,34 +48,15 @@ function checkAndroidSize(): void {
   assert(totalBytes <= MAX_ANDROID_BYTES, `The Android export is too large: ${summary}.`);
 }
 
-/** Bytecode names no source files, so the same entry is exported again with source maps. */
 function checkBundleSources(): void {
-  const exportDirectory = mkdtempSync(path.join(tmpdir(), 'storey-export-'));
-  try {
-    const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-    runExpoCli(
-      'expo',
-      [
-        'export',
-        ...platformArguments,
-        '--source-maps',
-        '--no-bytecode',
-        '--output-dir',
-        exportDirectory,
-      ],
-      ROOT_DIRECTORY,
-    );
-    for (const platform of PLATFORMS) {
-      const { bundle } = readPlatformExport(exportDirectory, platform);
-      const sourceMap = readFileSync(path.join(exportDirectory, `${bundle}.map`), 'utf8');
-      const { sources } = JSON.parse(sourceMap) as { sources: string[] };
-      assert(sources.includes('/index.ts'), `The ${platform} source map does not list /index.ts.`);
-      const devSources = sources.filter((source) => DEV_SOURCE_PATTERN.test(source));
-      assert(devSources.length === 0, `The ${platform} bundle contains ${devSources.join(', ')}.`);
-      console.log(`${platform}: ${sources.length} modules, none from dev/`);
-    }
-  } finally {
-    rmSync(exportDirectory, { recursive: true, force: true });
+  for (const platform of PLATFORMS) {
+    const { bundle } = readPlatformExport(platform);
+    const sourceMap = readFileSync(path.join(DIST_DIRECTORY, `${bundle}.map`), 'utf8');
+    const { sources } = JSON.parse(sourceMap) as { sources: string[] };
+    assert(sources.includes('/index.ts'), `The ${platform} source map does not list /index.ts.`);
+    const devSources = sources.filter((source) => DEV_SOURCE_PATTERN.test(source));
+    assert(devSources.length === 0, `The ${platform} bundle contains ${devSources.join(', ')}.`);
+    console.log(`${platform}: ${sources.length} modules, none from dev/`);
   }
 }
 

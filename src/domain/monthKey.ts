@@ -23,7 +23,7 @@ export function shiftMonthKey(monthKey: MonthKey, monthCount: number): MonthKey 
   return getMonthKey(addMonths(getDayStart(monthKey), monthCount));
 }
 
-export function getMonthDistance(from: MonthKey, to: MonthKey): number {
+function getMonthDistance(from: MonthKey, to: MonthKey): number {
   return differenceInCalendarMonths(getDayStart(to), getDayStart(from));
 }
 

@@ -4,7 +4,7 @@ import type { BackgroundEvent } from './backgroundEvent';
 import type { FailReason, Session, SessionOutcome } from './session';
 import { getClockSetbackMs, SECOND_MS, type ClockSample } from './time';
 
-export const GRACE_PERIOD_MS = 20 * SECOND_MS;
+const GRACE_PERIOD_MS = 20 * SECOND_MS;
 
 /** JavaScript and native code timestamp one transition to the background at most this far apart. */
 const TRANSITION_TOLERANCE_MS = 2 * SECOND_MS;

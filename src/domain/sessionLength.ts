@@ -1,5 +1,5 @@
 export const PRESET_LENGTHS_SECONDS: readonly number[] = [900, 1500, 2700, 3600];
-export const DEFAULT_LENGTH_SECONDS = 1500;
+const DEFAULT_LENGTH_SECONDS = 1500;
 export const MIN_LENGTH_MINUTES = 1;
 export const MAX_LENGTH_MINUTES = 240;
 
