@@ -12,4 +12,6 @@ export interface DevHost {
   backgroundEvent: StoredValue<BackgroundEvent | null>;
   /** Resolves once every committed write would survive a relaunch. */
   flushDatabase: () => Promise<void>;
+  /** Keeps later writes in memory until the next launch. On a phone it does nothing. */
+  disableDatabaseSaving: () => Promise<void>;
 }

@@ -4,6 +4,7 @@ import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { BILLING_MODES } from './billing.fake';
 import type { DevControls } from './createDevEnvironment';
 import { DATASET_NAMES } from './datasets/createDataset';
+import { FAULTS } from './injectFaults';
 
 type MenuItem = [label: string, run: () => unknown];
 
@@ -32,6 +33,7 @@ function listMenuSections(controls: DevControls): Record<string, MenuItem[]> {
       ['Free', () => controls.setProEntitlement(false)],
     ],
     'Billing mode': BILLING_MODES.map((mode) => [mode, () => controls.setBillingMode(mode)]),
+    Fault: FAULTS.map((fault) => [fault, () => controls.setFault(fault)]),
   };
 }
 

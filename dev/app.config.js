@@ -1,3 +1,5 @@
+const path = require('node:path');
+
 const { expo } = require('../app.json');
 
 const { name, slug, scheme, version, orientation, userInterfaceStyle, experiments } = expo;
@@ -12,4 +14,5 @@ module.exports = {
   userInterfaceStyle,
   experiments: { ...experiments, typedRoutes: false },
   platforms: [...expo.platforms, 'web'],
+  web: { favicon: path.join('..', expo.icon) },
 };

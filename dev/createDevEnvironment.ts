@@ -1,13 +1,16 @@
 import { selectEntitlement } from '@/data/entitlementRepository';
 import { prepareDatabase } from '@/data/prepareDatabase';
+import type { StudyData } from '@/domain/transfer/exportFile';
 import type { Services } from '@/services/Services';
 
 import { createFakeBilling, type BillingMode } from './billing.fake';
 import { createFakeClock } from './clock.fake';
+import { countDatabaseCalls, type DatabaseCounts } from './countDatabaseCalls';
 import { createLifecycleSimulator, type LifecycleSimulator } from './createLifecycleSimulator';
 import type { DatasetName } from './datasets/createDataset';
-import { seedDatabase } from './datasets/seedDatabase';
+import { replaceStudyData, seedDatabase } from './datasets/seedDatabase';
 import type { DevHost } from './DevHost';
+import { injectFaults, type Fault } from './injectFaults';
 import { createFakeLifecycle } from './lifecycle.fake';
 import { createFakeScreenLock } from './screenLock.fake';
 
@@ -18,6 +21,16 @@ export interface DevControls extends LifecycleSimulator {
   setBillingMode: (mode: BillingMode) => void;
   setProEntitlement: (isPro: boolean) => Promise<void>;
   queryDatabase: (sql: string) => Promise<unknown[]>;
+  /** As `seedDatabase`, with the caller's own records. */
+  replaceStudyData: (data: StudyData) => Promise<void>;
+  /** Writes behind the app's back: it sees the change after `restartApp`. */
+  executeSql: (sql: string) => void;
+  /** Launches the app again without a reload, so the fault and the billing mode stay set. */
+  restartApp: () => void;
+  setFault: (fault: Fault) => void;
+  /** The app's own database calls since the page loaded. */
+  getDatabaseCounts: () => DatabaseCounts;
+  disableDatabaseSaving: () => Promise<void>;
 }
 
 export interface DevEnvironment {
@@ -41,6 +54,8 @@ export function createDevEnvironment(host: DevHost, restartApp: () => void): Dev
   const billing = createFakeBilling(clock, selectEntitlement(database));
   const simulator = createLifecycleSimulator(lifecycle, screenLock);
   const services = { ...host.services, clock, lifecycle, screenLock, billing };
+  const databaseCounts = { queryCount: 0, rowCount: 0 };
+  let currentFault: Fault = 'none';
 
   // Really leaving the app, or hiding the browser tab, counts as leaving too.
   host.services.lifecycle.subscribe((state) => {
@@ -68,6 +83,20 @@ export function createDevEnvironment(host: DevHost, restartApp: () => void): Dev
       await host.flushDatabase();
       return database.query(sql);
     },
+    async replaceStudyData(data) {
+      replaceStudyData(services, data);
+      restartApp();
+      await host.flushDatabase();
+    },
+    executeSql: database.execute,
+    restartApp,
+    setFault(fault) {
+      currentFault = fault;
+    },
+    getDatabaseCounts: () => ({ ...databaseCounts }),
+    disableDatabaseSaving: host.disableDatabaseSaving,
   };
-  return { services, controls };
+
+  const countedServices = { ...services, database: countDatabaseCalls(database, databaseCounts) };
+  return { services: injectFaults(countedServices, () => currentFault), controls };
 }

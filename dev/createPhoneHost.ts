@@ -12,5 +12,6 @@ export function createPhoneHost(): DevHost {
     wallOffsetMs: createMemoryValue(0),
     backgroundEvent: createMemoryValue<BackgroundEvent | null>(null),
     flushDatabase: () => Promise.resolve(),
+    disableDatabaseSaving: () => Promise.resolve(),
   };
 }

@@ -1,5 +1,7 @@
 import type { Files, PickedFile } from '@/services/Services';
 
+import { measureStandIn } from './measureStandIn';
+
 function downloadBlob(fileName: string, blob: Blob): Promise<void> {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(blob);
@@ -16,7 +18,9 @@ function pickFile(): Promise<PickedFile | null> {
     input.addEventListener('cancel', () => resolve(null));
     input.addEventListener('change', () => {
       const file = input.files?.[0];
-      resolve(file ? { sizeBytes: file.size, readText: () => file.text() } : null);
+      resolve(
+        file ? { sizeBytes: file.size, readText: () => measureStandIn(() => file.text()) } : null,
+      );
     });
     input.click();
   });
@@ -26,9 +30,9 @@ function pickFile(): Promise<PickedFile | null> {
 export function createBrowserFiles(): Files {
   return {
     shareJson: (fileName, json) =>
-      downloadBlob(fileName, new Blob([json], { type: 'application/json' })),
-    sharePng: async (fileName, sourceUri) =>
-      downloadBlob(fileName, await (await fetch(sourceUri)).blob()),
+      measureStandIn(() => downloadBlob(fileName, new Blob([json], { type: 'application/json' }))),
+    sharePng: (fileName, sourceUri) =>
+      measureStandIn(async () => downloadBlob(fileName, await (await fetch(sourceUri)).blob())),
     pickFile,
     deleteExportedFiles: () => Promise.resolve(),
   };

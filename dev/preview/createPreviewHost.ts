@@ -17,13 +17,16 @@ function createLocalStorageValue<Value>(key: string, defaultValue: Value): Store
 
 /** Stand-ins for a browser. A page reload is a kill and a relaunch. */
 export async function createPreviewHost(): Promise<DevHost> {
-  const { database, flushDatabase } = await openPersistentDatabase();
+  const { database, flushDatabase, disableDatabaseSaving } = await openPersistentDatabase();
+  const notifications = createFakeNotifications();
+  // The fake forgets its permission on a reload, and Settings would report notifications as off.
+  notifications.setPermission('granted');
   return {
     services: {
       database,
       createUuid: () => crypto.randomUUID(),
       lifecycle: createAppLifecycle(),
-      notifications: createFakeNotifications(),
+      notifications,
       haptics: { playLightImpact: () => Promise.resolve() },
       imageCapture: createBrowserImageCapture(),
       files: createBrowserFiles(),
@@ -36,5 +39,6 @@ export async function createPreviewHost(): Promise<DevHost> {
       null,
     ),
     flushDatabase,
+    disableDatabaseSaving,
   };
 }

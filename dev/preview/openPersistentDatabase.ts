@@ -1,52 +1,63 @@
-import { get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import type { Database } from '@/data/Database';
 
 import { createSqlJsDatabase } from '../createSqlJsDatabase';
-
-const STORAGE_KEY = 'storey.database';
+import type { DevHost } from '../DevHost';
+import { loadDatabaseFile, saveDatabaseFile, saveDatabaseFileOnUnload } from './databaseStorage';
 
 /** Saving copies the whole database, so it waits until the frame after a write has been painted. */
 const SAVE_DELAY_MS = 250;
 
-interface PersistentDatabase {
+interface PersistentDatabase extends Pick<DevHost, 'flushDatabase' | 'disableDatabaseSaving'> {
   database: Database;
-  flushDatabase: () => Promise<void>;
 }
 
-/** sql.js in memory, saved to IndexedDB after writes and before the page unloads. */
+/** sql.js in memory, saved to IndexedDB after writes and when the page unloads. */
 export async function openPersistentDatabase(): Promise<PersistentDatabase> {
   const [sqlJs, bytes] = await Promise.all([
     initSqlJs({ locateFile: () => wasmUrl }),
-    get<Uint8Array>(STORAGE_KEY),
+    loadDatabaseFile(),
   ]);
   const connection = new sqlJs.Database(bytes);
   const database = createSqlJsDatabase(connection);
+  performance.mark('database-open');
   let saveTimeoutId: ReturnType<typeof setTimeout> | undefined;
   let latestSave = Promise.resolve();
+  let pendingSaveCount = 0;
+  let isSavingEnabled = true;
+
+  function exportFile(): Uint8Array {
+    const file = connection.export();
+    // `export` reopens the connection, which resets its pragmas.
+    connection.exec('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+    return file;
+  }
 
   function flushDatabase(): Promise<void> {
     if (saveTimeoutId === undefined) return latestSave;
     clearTimeout(saveTimeoutId);
     saveTimeoutId = undefined;
-    const startMs = performance.now();
-    latestSave = set(STORAGE_KEY, connection.export());
-    // `export` reopens the connection, which resets its pragmas.
-    connection.exec('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
-    performance.measure('stand-in', { start: startMs });
+    pendingSaveCount += 1;
+    latestSave = saveDatabaseFile(exportFile()).finally(() => (pendingSaveCount -= 1));
     return latestSave;
   }
 
   function scheduleSave(): void {
-    saveTimeoutId ??= setTimeout(() => void flushDatabase(), SAVE_DELAY_MS);
+    if (isSavingEnabled) saveTimeoutId ??= setTimeout(() => void flushDatabase(), SAVE_DELAY_MS);
   }
 
-  window.addEventListener('beforeunload', () => void flushDatabase());
+  window.addEventListener('pagehide', () => {
+    if (saveTimeoutId !== undefined || pendingSaveCount > 0) saveDatabaseFileOnUnload(exportFile());
+  });
 
   return {
     flushDatabase,
+    disableDatabaseSaving() {
+      isSavingEnabled = false;
+      return flushDatabase();
+    },
     database: {
       ...database,
       execute(sql) {
