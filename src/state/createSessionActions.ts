@@ -23,7 +23,7 @@ export interface SessionActions {
   startSession: () => Promise<void>;
   giveUpSession: () => void;
   retryOutcomeWrite: () => void;
-  /** Called when the Session screen closes. */
+  /** Called once the Session screen is no longer showing. */
   closeEndedSession: () => void;
   dismissSessionNote: () => void;
 }

@@ -50,8 +50,10 @@ export function createSubjectActions(context: ActionContext): SubjectActions {
   /** Returns why a subject with this name cannot join the active subjects, or null if it can. */
   function validateActivation(name: string): SubjectResult | null {
     const activeSubjects = selectActiveSubjects(database);
-    if (!canAddSubject(activeSubjects.length, getIsPro(context))) return 'needs_pro';
-    return validateSubjectName(name, activeSubjects);
+    // The name comes first, so that the Paywall never opens for a subject that Pro would not admit.
+    const nameError = validateSubjectName(name, activeSubjects);
+    if (nameError) return nameError;
+    return canAddSubject(activeSubjects.length, getIsPro(context)) ? null : 'needs_pro';
   }
 
   function addSubject({ name, colorHex }: SubjectDraft): SubjectResult {

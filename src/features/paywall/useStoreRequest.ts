@@ -6,6 +6,7 @@ import { useToast } from '@/components/toastContext';
 import type { Plan } from '@/domain/entitlement';
 import { strings } from '@/i18n/strings';
 import { useActions, useServices } from '@/state/runtimeContext';
+import { useIsPro } from '@/state/storeHooks';
 
 type RequestKind = 'purchase' | 'restore' | 'manage';
 type RequestResult = keyof typeof strings.paywall.results | null;
@@ -26,7 +27,8 @@ export function useStoreRequest(): StoreRequest {
   const navigation = useNavigation();
   const showToast = useToast();
   const [pendingRequest, setPendingRequest] = useState<RequestKind | null>(null);
-  const [message, setMessage] = useState<string | null>(null);
+  const [latestResult, setLatestResult] = useState<RequestResult>(null);
+  const isPro = useIsPro();
   // A second tap can arrive before the disabled button has rendered.
   const isPendingRef = useRef(false);
 
@@ -34,7 +36,7 @@ export function useStoreRequest(): StoreRequest {
     if (isPendingRef.current) return;
     isPendingRef.current = true;
     setPendingRequest(kind);
-    setMessage(null);
+    setLatestResult(null);
 
     const result = await send();
     const hasUnlocked = result === 'purchased' || result === 'restored';
@@ -46,7 +48,7 @@ export function useStoreRequest(): StoreRequest {
     }
     isPendingRef.current = false;
     setPendingRequest(null);
-    if (result && !hasUnlocked) setMessage(strings.paywall.results[result]);
+    if (!hasUnlocked) setLatestResult(result);
   }
 
   const openManagement = (): Promise<RequestResult> =>
@@ -55,9 +57,12 @@ export function useStoreRequest(): StoreRequest {
       () => 'unavailable',
     );
 
+  // An approval arrives from outside the app, and can do so while the Paywall is open.
+  const isApproved = latestResult === 'pending' && isPro;
+
   return {
     pendingRequest,
-    message,
+    message: latestResult && !isApproved ? strings.paywall.results[latestResult] : null,
     buyPlan: (plan) => void runRequest('purchase', () => purchasePlan(plan)),
     restore: () => void runRequest('restore', restorePurchases),
     manageSubscription: () => void runRequest('manage', openManagement),

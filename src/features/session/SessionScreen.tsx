@@ -1,21 +1,16 @@
-import { Redirect, useFocusEffect } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
 import { AppearanceContext } from '@/components/themeContext';
-import { useActions } from '@/state/runtimeContext';
 import { useSessionState } from '@/state/storeHooks';
 import { useSubjects } from '@/state/subjectQueries';
 
 import { SessionView } from './SessionView';
 
 export function SessionScreen(): ReactElement {
-  const { closeEndedSession } = useActions();
   const phase = useSessionState((state) => state.phase);
   const subjects = useSubjects();
-
-  // However the user leaves, the ending is over. The outcome was saved before it began.
-  useFocusEffect(() => closeEndedSession);
 
   if (phase.kind === 'idle' || phase.kind === 'starting') return <Redirect href="/" />;
   const subject = subjects.find(({ id }) => id === phase.session.subjectId);

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
-import { navigateBack } from '@/components/navigateBack';
 import { Notice } from '@/components/Notice';
 import { spacing } from '@/components/theme';
 import { createStylesHook } from '@/components/themeContext';
@@ -21,6 +20,7 @@ import { EndingHeader, getEndingMessage } from './EndingHeader';
 import { GiveUpControl } from './GiveUpControl';
 import { KeepAwake } from './KeepAwake';
 import { ProgressSurface } from './ProgressSurface';
+import { returnToTower } from './returnToTower';
 import { RunningHeader } from './RunningHeader';
 import { TapSurface } from './TapSurface';
 import { useEndingAnimation } from './useEndingAnimation';
@@ -74,7 +74,7 @@ export function SessionView({ phase, subject }: SessionViewProps): ReactElement 
         <TapSurface
           label={endingMessage.title}
           hint={strings.session.skipHint}
-          onTap={navigateBack}
+          onTap={returnToTower}
         />
       )}
       <View style={[styles.header, { paddingTop: insets.top + spacing.lg }]}>

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import {
   cancelAnimation,
   Easing,
@@ -9,12 +9,13 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { navigateBack } from '@/components/navigateBack';
 import type { FinalStatus } from '@/domain/session';
 import { ENDING_DURATION_MS, LANDING_TIME_MS } from '@/scene/session/endingTimeline';
 import { runInBackground } from '@/state/bestEffort';
 import { useServices } from '@/state/runtimeContext';
 import { useIsInForeground } from '@/state/storeHooks';
+
+import { returnToTower } from './returnToTower';
 
 /** Plays the ending once the user can see it, then returns to Tower. Returns its time. */
 export function useEndingAnimation(endedStatus: FinalStatus | null): SharedValue<number> {
@@ -22,9 +23,15 @@ export function useEndingAnimation(endedStatus: FinalStatus | null): SharedValue
   const isInForeground = useIsInForeground();
   const isFocused = useIsFocused();
   const timeMs = useSharedValue(0);
+  const hasLandedRef = useRef(false);
 
   useEffect(() => {
     if (endedStatus === null || !isInForeground || !isFocused) return;
+    // A block lands once: an ending that was interrupted after the landing is not replayed.
+    if (hasLandedRef.current) {
+      returnToTower();
+      return;
+    }
     timeMs.set(0);
     timeMs.set(
       // The scene has its own motion for Reduce Motion, which still needs the time to pass.
@@ -35,9 +42,10 @@ export function useEndingAnimation(endedStatus: FinalStatus | null): SharedValue
       }),
     );
     const landingTimeoutId = setTimeout(() => {
+      hasLandedRef.current = true;
       if (endedStatus === 'completed') runInBackground(haptics.playLightImpact());
     }, LANDING_TIME_MS);
-    const endTimeoutId = setTimeout(navigateBack, ENDING_DURATION_MS);
+    const endTimeoutId = setTimeout(returnToTower, ENDING_DURATION_MS);
     return () => {
       cancelAnimation(timeMs);
       clearTimeout(landingTimeoutId);

@@ -1,18 +1,21 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
+import { useActions } from '@/state/runtimeContext';
 import { useSessionState } from '@/state/storeHooks';
 
-/** Opens the Session screen when a session starts, and again if a link leads away from it. */
+/** Holds an unfinished session on its screen, and closes an ended one that is not on it. */
 export function SessionRedirect(): null {
+  const { closeEndedSession } = useActions();
   const pathname = usePathname();
-  const isUnfinished = useSessionState(
-    ({ phase }) => phase.kind === 'running' || phase.kind === 'unsaved',
-  );
+  const phaseKind = useSessionState(({ phase }) => phase.kind);
 
   useEffect(() => {
-    if (isUnfinished && pathname !== '/session') router.navigate('/session');
-  }, [isUnfinished, pathname]);
+    if (pathname === '/session') return;
+    if (phaseKind === 'running' || phaseKind === 'unsaved') router.navigate('/session');
+    // The screen cannot do this itself: a session can end while the error screen replaces it.
+    if (phaseKind === 'ended') closeEndedSession();
+  }, [phaseKind, pathname, closeEndedSession]);
 
   return null;
 }
