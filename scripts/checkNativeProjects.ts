@@ -62,6 +62,7 @@ async function checkAndroidProject(appDirectory: string): Promise<void> {
 
   assertFileContains(manifestPath, [
     'android:allowBackup="false"',
+    '|navigation|density|fontScale',
     'android:screenOrientation="portrait"',
     'notifications.default_notification_icon" android:resource="@drawable/notification_icon"',
   ]);

@@ -32,7 +32,20 @@ function createLazyFormat<Value>(
   return (value) => (format ??= createFormat()).format(value);
 }
 
+const UTC_GREGORIAN = { calendar: 'gregory', timeZone: 'UTC' };
+
+/**
+ * Hermes ignores the `calendar` option, so a locale with another calendar would misname a tower's
+ * month. Such a locale gets the catalogue's language for dates.
+ */
+function getDateLocale(locale: string): string {
+  const yearFormat = new Intl.DateTimeFormat(locale, { ...UTC_GREGORIAN, year: 'numeric' });
+  const expectedYear = new Intl.NumberFormat(locale, { useGrouping: false }).format(2000);
+  return yearFormat.format(Date.UTC(2000, 5)).includes(expectedYear) ? locale : 'en-GB';
+}
+
 export function createFormatters(locale: string, uses24HourClock: boolean | null): Formatters {
+  const dateLocale = getDateLocale(locale);
   const createNumberFormat = (options: Intl.NumberFormatOptions): ((value: number) => string) =>
     createLazyFormat<number>(() => new Intl.NumberFormat(locale, options));
 
@@ -40,7 +53,7 @@ export function createFormatters(locale: string, uses24HourClock: boolean | null
   // in, so calendar dates are passed to it as UTC.
   function createDateFormat(options: Intl.DateTimeFormatOptions): (date: Date) => string {
     const formatUtc = createLazyFormat<number>(
-      () => new Intl.DateTimeFormat(locale, { ...options, calendar: 'gregory', timeZone: 'UTC' }),
+      () => new Intl.DateTimeFormat(dateLocale, { ...options, ...UTC_GREGORIAN }),
     );
     return (date) =>
       formatUtc(date.getTime() - date.getTimezoneOffset() * MINUTE_SECONDS * SECOND_MS);
@@ -52,8 +65,7 @@ export function createFormatters(locale: string, uses24HourClock: boolean | null
   }
 
   const formatNumber = createNumberFormat({ maximumFractionDigits: 0 });
-  const formatOneDecimal = createNumberFormat({ maximumFractionDigits: 1 });
-  const formatTwoDecimals = createNumberFormat({ maximumFractionDigits: 2 });
+  const formatDecimal = createNumberFormat({ maximumFractionDigits: 2 });
   const formatTwoDigits = createNumberFormat({ minimumIntegerDigits: 2 });
   const formatClockTime = createDateFormat({
     hour: 'numeric',
@@ -61,17 +73,18 @@ export function createFormatters(locale: string, uses24HourClock: boolean | null
     ...(uses24HourClock !== null && { hourCycle: uses24HourClock ? 'h23' : 'h12' }),
   });
 
-  function createHoursFormat(formatLarge: (hours: number) => string): (seconds: number) => string {
+  // The rounding is done here because Hermes on iOS rounds a half to the even digit.
+  function createHoursFormat(largeDecimalCount: number): (seconds: number) => string {
     return (seconds) => {
-      const hours = seconds / HOUR_SECONDS;
-      return `${hours < LARGE_HOURS ? formatTwoDecimals(hours) : formatLarge(hours)} h`;
+      const factor = 10 ** (seconds < LARGE_HOURS * HOUR_SECONDS ? 2 : largeDecimalCount);
+      return `${formatDecimal(Math.round((seconds * factor) / HOUR_SECONDS) / factor)} h`;
     };
   }
 
   return {
     formatNumber,
-    formatHours: createHoursFormat(formatOneDecimal),
-    formatShortHours: createHoursFormat(formatNumber),
+    formatHours: createHoursFormat(1),
+    formatShortHours: createHoursFormat(0),
     formatDuration(seconds) {
       const hours = Math.floor(seconds / HOUR_SECONDS);
       const minutes = (seconds % HOUR_SECONDS) / MINUTE_SECONDS;

@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
 import { Message } from '@/components/Message';
 import { ShareButton } from '@/components/ShareButton';
+import { StatusBarCover } from '@/components/StatusBarCover';
 import { Text } from '@/components/Text';
 import { spacing } from '@/components/theme';
-import { useTheme } from '@/components/themeContext';
 import { useLayoutBox } from '@/components/useLayoutBox';
 import { sumSeconds } from '@/domain/city';
 import type { MonthKey } from '@/domain/monthKey';
@@ -25,8 +24,6 @@ import { Skyline } from './Skyline';
 const HORIZON_OFFSET = 104;
 
 export function CityScreen(): ReactElement {
-  const insets = useSafeAreaInsets();
-  const { scene } = useTheme();
   const [screen, handleScreenLayout] = useLayoutBox();
   const [header, handleHeaderLayout] = useLayoutBox();
   const months = useCityMonths();
@@ -45,7 +42,7 @@ export function CityScreen(): ReactElement {
 
   return (
     <View onLayout={handleScreenLayout} style={styles.screen}>
-      <View style={[styles.statusBar, { height: insets.top + 1, backgroundColor: scene.sky[0] }]} />
+      <StatusBarCover />
       <ScrollView bounces={false}>
         <View>
           {screen && header && (
@@ -99,8 +96,6 @@ export function CityScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  // It overlaps the sky by a point, so that no hairline opens between them.
-  statusBar: { marginBottom: -1, zIndex: 1 },
   header: {
     flexDirection: 'row',
     alignItems: 'flex-start',

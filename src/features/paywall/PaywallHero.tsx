@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/components/theme';
 import { useLayoutBox } from '@/components/useLayoutBox';
@@ -11,19 +10,15 @@ const MIN_HEIGHT = 96;
 
 /** Takes whatever height the offer leaves free. */
 export function PaywallHero(): ReactElement {
-  const insets = useSafeAreaInsets();
   const [box, handleLayout] = useLayoutBox();
   return (
-    <View onLayout={handleLayout} style={{ flexGrow: 1, minHeight: insets.top + MIN_HEIGHT }}>
+    <View onLayout={handleLayout} style={{ flexGrow: 1, minHeight: MIN_HEIGHT }}>
       {box && (
         <>
           <Backdrop width={box.width} height={box.height} horizonY={box.height - 44} />
           <View style={styles.skyline}>
             <MaterialSkyline
-              towerWidth={Math.min(
-                box.width * 0.138,
-                (box.height - insets.top - spacing.xl) / 2.45,
-              )}
+              towerWidth={Math.min(box.width * 0.138, (box.height - spacing.xl) / 2.45)}
             />
           </View>
         </>

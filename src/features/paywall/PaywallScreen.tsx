@@ -1,15 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { navigateBack } from '@/components/navigateBack';
 import { Notice } from '@/components/Notice';
+import { StatusBarCover } from '@/components/StatusBarCover';
 import { Text } from '@/components/Text';
 import { spacing } from '@/components/theme';
 import { createStylesHook } from '@/components/themeContext';
+import { useSafeHeight } from '@/components/useSafeHeight';
 import { PRO_BENEFITS } from '@/domain/entitlement';
 import { strings } from '@/i18n/strings';
 import { useActivePlan } from '@/state/storeHooks';
@@ -23,7 +25,7 @@ import { useStoreRequest } from './useStoreRequest';
 const text = strings.paywall;
 
 /** On a lower window the plans come before the benefits, so that every price shows without scrolling. */
-const FULL_OFFER_MIN_HEIGHT = 720;
+const FULL_OFFER_MIN_HEIGHT = 690;
 
 export function PaywallScreen(): ReactElement {
   const styles = useStyles();
@@ -31,7 +33,7 @@ export function PaywallScreen(): ReactElement {
   const params = useLocalSearchParams<{ benefit?: string }>();
   const { plansState, selectedPlan, selectPeriod, reloadPlans } = usePlans();
   const { pendingRequest, message, buyPlan, restore, manageSubscription } = useStoreRequest();
-  const arePlansFirst = useWindowDimensions().height < FULL_OFFER_MIN_HEIGHT;
+  const arePlansFirst = useSafeHeight() < FULL_OFFER_MIN_HEIGHT;
   const isBusy = pendingRequest !== null;
 
   // A purchase that has just succeeded keeps its screen while the Paywall closes.
@@ -59,6 +61,7 @@ export function PaywallScreen(): ReactElement {
 
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
+      <StatusBarCover />
       <ScrollView bounces={false} tabIndex={0} contentContainerStyle={styles.scrollContent}>
         <PaywallHero />
         <View style={[styles.content, activePlan && styles.activeContent]}>

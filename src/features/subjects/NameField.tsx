@@ -43,7 +43,7 @@ export function NameField({
             value={name}
             placeholder={strings.subjects.namePlaceholder}
             placeholderTextColor={colors.textSecondary}
-            selectionColor={colors.primary}
+            cursorColor={colors.primary}
             keyboardAppearance={scheme}
             autoFocus={hasAutoFocus}
             autoComplete="off"

@@ -1,6 +1,6 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
@@ -10,6 +10,7 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { spacing } from '@/components/theme';
 import { useGuardedSave } from '@/components/toastContext';
+import { useSafeHeight } from '@/components/useSafeHeight';
 import type { Subject } from '@/domain/subject';
 import { getCompetingSubjects, validateSubjectName } from '@/domain/subjectName';
 import { strings } from '@/i18n/strings';
@@ -23,7 +24,7 @@ import { NameField } from './NameField';
 import { SubjectRemoval } from './SubjectRemoval';
 
 /** On a lower window the preview moves beside the field, which then stays above the keyboard. */
-const LARGE_PREVIEW_MIN_WINDOW_HEIGHT = 780;
+const LARGE_PREVIEW_MIN_HEIGHT = 750;
 
 interface SubjectFormProps {
   /** Undefined for a new subject. */
@@ -35,7 +36,7 @@ export function SubjectForm({ subject, initialDraft }: SubjectFormProps): ReactE
   const { addSubject, editSubject } = useActions();
   const save = useGuardedSave();
   const activeSubjects = useActiveSubjects();
-  const hasLargePreview = useWindowDimensions().height >= LARGE_PREVIEW_MIN_WINDOW_HEIGHT;
+  const hasLargePreview = useSafeHeight() >= LARGE_PREVIEW_MIN_HEIGHT;
 
   const [name, setName] = useState(initialDraft.name);
   const [colorHex, setColorHex] = useState(initialDraft.colorHex);

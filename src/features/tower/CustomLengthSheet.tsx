@@ -53,7 +53,7 @@ export function CustomLengthSheet({
           onSubmitEditing={() => isValid && onConfirm(minutes)}
           inputMode="numeric"
           keyboardAppearance={scheme}
-          selectionColor={colors.primary}
+          cursorColor={colors.primary}
           selectTextOnFocus
           maxFontSizeMultiplier={1.3}
           style={styles.input}
