@@ -1,3 +1,4 @@
+import type { Database } from '@/data/Database';
 import type { Services } from '@/services/Services';
 
 export const FAULTS = [
@@ -28,7 +29,7 @@ export function injectFaults(services: Services, getFault: () => Fault): Service
     ...services,
     database: {
       ...database,
-      query: wrapCall('database-read', database.query),
+      query: wrapCall('database-read', database.query) as Database['query'],
       run: wrapCall('database-write', database.run),
     },
     imageCapture: { capturePng: wrapCall('image-capture', imageCapture.capturePng) },
