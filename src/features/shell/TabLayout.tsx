@@ -20,9 +20,9 @@ export function TabLayout(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Tabs
+      // No `freezeOnBlur`: React 19.2 retries two frozen tabs in turn, and never goes idle.
       screenOptions={{
         headerShown: false,
-        freezeOnBlur: true,
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarAllowFontScaling: false,
