@@ -83,7 +83,7 @@ it('Acceptance 11: offline, the Paywall says so and the timer still works', asyn
   await pressRadio('Custom, needs Pro');
   await waitForSeconds(1);
   expect(screen.getByText('Store unavailable, try again')).toBeVisible();
-  expect(screen.queryByText(/\$/)).toBeNull();
+  expect(screen.queryByText(/\$/)).not.toBeOnTheScreen();
 
   await pressButton('Close');
   await completeSession(device);

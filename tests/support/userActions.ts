@@ -14,7 +14,7 @@ export const getButton = (name: Name) => screen.getByRole('button', { name });
 export const getRadio = (name: Name) => screen.getByRole('radio', { name });
 export const getHeading = (name: Name) => screen.getByRole('heading', { name });
 
-export async function pressElement(element): Promise<void> {
+async function pressElement(element): Promise<void> {
   await runAndSettle(() => fireEvent.press(element));
 }
 

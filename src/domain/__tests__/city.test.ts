@@ -1,5 +1,5 @@
 import { setTimeZone } from '../../../tests/support/setTimeZone';
-import { isMonthLocked, listCityMonths, sumTotals } from '../city';
+import { getSessionTotals, isMonthLocked, listCityMonths, sumTotals } from '../city';
 
 const buildTotals = (monthKey) => ({ monthKey, completedSeconds: 900, blockCount: 1, gapCount: 2 });
 
@@ -44,4 +44,14 @@ it('sums totals field by field', () => {
     blockCount: 2,
     gapCount: 4,
   });
+});
+
+it.each([
+  [[], { completedSeconds: 0, blockCount: 0, gapCount: 0 }],
+  [['abandoned'], { completedSeconds: 0, blockCount: 0, gapCount: 1 }],
+  [['completed', 'abandoned', 'completed'], { completedSeconds: 3000, blockCount: 2, gapCount: 1 }],
+])('25-minute sessions with the statuses %j total %j', (statuses, expected) => {
+  const sessions = statuses.map((status) => ({ status, plannedSeconds: 1500 }));
+
+  expect(getSessionTotals(sessions)).toEqual(expected);
 });
