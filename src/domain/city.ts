@@ -27,17 +27,6 @@ export interface SubjectTotal {
 
 const ZERO_TOTALS: Totals = { completedSeconds: 0, blockCount: 0, gapCount: 0 };
 
-export function sumTotals(parts: Totals[]): Totals {
-  return parts.reduce<Totals>(
-    (sum, part) => ({
-      completedSeconds: sum.completedSeconds + part.completedSeconds,
-      blockCount: sum.blockCount + part.blockCount,
-      gapCount: sum.gapCount + part.gapCount,
-    }),
-    ZERO_TOTALS,
-  );
-}
-
 /** Free users see the current calendar month and the two before it. */
 export function isMonthLocked(
   monthKey: MonthKey,

@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
+import { SystemBars } from '@/components/SystemBars';
 import { AppearanceContext } from '@/components/themeContext';
 import { useSessionState } from '@/state/storeHooks';
 import { useSubjects } from '@/state/subjectQueries';
@@ -18,7 +18,7 @@ export function SessionScreen(): ReactElement {
 
   return (
     <AppearanceContext value="dark">
-      <StatusBar style="light" />
+      <SystemBars />
       <SessionView key={phase.session.id} phase={phase} subject={subject} />
     </AppearanceContext>
   );

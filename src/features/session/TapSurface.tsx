@@ -18,7 +18,8 @@ export function TapSurface({ label, hint, onTap }: TapSurfaceProps): ReactElemen
         role="button"
         aria-label={label}
         accessibilityHint={hint}
-        accessibilityActions={[{ name: 'activate' }]}
+        accessibilityActions={[{ name: 'activate', label: hint }]}
+        onAccessibilityTap={onTap}
         onAccessibilityAction={onTap}
         style={StyleSheet.absoluteFill}
       />

@@ -1,8 +1,8 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { SystemBars } from '@/components/SystemBars';
 import { useTheme } from '@/components/themeContext';
 import { ToastProvider } from '@/components/ToastProvider';
 
@@ -25,7 +25,7 @@ export function RootLayout(): ReactElement {
   return (
     <GestureHandlerRootView>
       <ThemeProvider value={navigationTheme}>
-        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <SystemBars />
         <ToastProvider>
           <Stack screenOptions={{ headerShown: false }}>
             <Stack.Screen name="(tabs)" />
