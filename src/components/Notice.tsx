@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { strings } from '@/i18n/strings';
@@ -10,23 +10,29 @@ import { radius, spacing } from './theme';
 import { createStylesHook } from './themeContext';
 import { useAnnouncement } from './useAnnouncement';
 
-interface NoticeProps extends PropsWithChildren {
+interface NoticeProps {
   icon: IconName;
   message: string;
+  /** For a notice that floats over cards. */
+  isProminent?: boolean;
   onDismiss?: () => void;
 }
 
-/** A neutral message. `children` are actions, shown after it. */
-export function Notice({ icon, message, onDismiss, children }: NoticeProps): ReactElement {
+/** A neutral message. */
+export function Notice({
+  icon,
+  message,
+  onDismiss,
+  isProminent = false,
+}: NoticeProps): ReactElement {
   const styles = useStyles();
   useAnnouncement(message);
   return (
-    <View role="status" style={styles.notice}>
+    <View role="status" style={[styles.notice, isProminent && styles.prominent]}>
       <Icon name={icon} color="textSecondary" />
       <Text variant="note" style={[styles.message, !onDismiss && styles.trailingMessage]}>
         {message}
       </Text>
-      {children}
       {onDismiss && (
         <IconButton
           icon="close"
@@ -49,6 +55,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  prominent: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   message: { flex: 1, marginStart: spacing.md, paddingVertical: spacing.md },
   trailingMessage: { marginEnd: spacing.md },
 }));

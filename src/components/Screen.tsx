@@ -7,7 +7,7 @@ import { strings } from '@/i18n/strings';
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigateBack';
 import { Text } from './Text';
-import { spacing, TOUCH_TARGET_SIZE } from './theme';
+import { HEADER_HEIGHT, spacing } from './theme';
 import { createStylesHook } from './themeContext';
 
 interface ScreenProps extends PropsWithChildren {
@@ -62,7 +62,7 @@ export function Screen({ title, navigation, footer, children }: ScreenProps): Re
 const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: {
-    minHeight: TOUCH_TARGET_SIZE + spacing.md + spacing.sm,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

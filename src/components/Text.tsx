@@ -30,8 +30,8 @@ export function Text({
       {...props}
       style={[
         textVariants[variant],
-        { color: colors[color] },
-        isCentered && { textAlign: 'center' },
+        // `left` is the layout's start edge. Unset, a right-to-left name would jump to the other one.
+        { color: colors[color], textAlign: isCentered ? 'center' : 'left' },
         isTabular && { fontVariant: ['tabular-nums'] },
         style,
       ]}

@@ -4,6 +4,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, screen: 
 export const radius = { sm: 8, md: 14, lg: 20, pill: 999 } as const;
 export const TOUCH_TARGET_SIZE = 44;
 export const BUTTON_HEIGHT = 54;
+export const HEADER_HEIGHT = 64;
 
 export const fonts = {
   regular: 'Rubik-Regular',

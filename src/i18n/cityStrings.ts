@@ -10,6 +10,7 @@ import {
   formatMonthAndYear,
   formatNumber,
   formatShortMonthAndYear,
+  formatTime,
 } from './format';
 
 const formatCounts = ({ blockCount, gapCount }: Totals, separator: string): string =>
@@ -36,6 +37,9 @@ export const cityStrings = {
   calendar: 'Calendar',
   spokenDay: (date: Date, seconds: number): string =>
     `${formatDay(date)}: ${formatDuration(seconds)}`,
+  // The length comes first: after a right-to-left time, its number would be displayed out of order.
+  sessionDetail: (startedAt: number, seconds: number): string =>
+    `${formatDuration(seconds)} · ${formatTime(startedAt)}`,
   emptyDay: 'No sessions on this day.',
   block: 'Block',
   gap: 'Gap',

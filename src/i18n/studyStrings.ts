@@ -76,7 +76,7 @@ export const sessionStrings = {
 };
 
 export const breakStrings = {
-  offer: (minutes: number): string => `Time for a ${formatNumber(minutes)}-minute break?`,
+  length: (minutes: number): string => formatCount(minutes, 'minute'),
   take: 'Take a break',
   title: 'Break',
   spokenTimeLeft: (minutes: number): string => `Break, ${formatCount(minutes, 'minute')} left`,

@@ -146,11 +146,11 @@ describe('the calendar', () => {
 
     await pressRadio('Tuesday, September 8: 45 min');
 
-    const rows = screen.getAllByText(/^(\d\d:\d\d · .*|Block|Gap)$/);
+    const rows = screen.getAllByText(/^(.* · \d\d:\d\d|Block|Gap)$/);
     expect(rows.map(({ children }) => children.join(''))).toEqual([
-      '09:30 · 45 min',
+      '45 min · 09:30',
       'Block',
-      '14:05 · 25 min',
+      '25 min · 14:05',
       'Gap',
     ]);
   });

@@ -98,7 +98,7 @@ it('no break is offered with "Offer breaks" turned off', async () => {
 
   await completeSession(device);
 
-  expect(screen.queryByText(/break\?$/)).not.toBeOnTheScreen();
+  expect(screen.queryByText('Take a break')).not.toBeOnTheScreen();
 });
 
 it('a switch keeps its state and reports a failed write', async () => {

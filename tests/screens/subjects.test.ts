@@ -3,7 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildSubject, buildSubjects } from '../support/records';
-import { renderNewDevice, runAndSettle } from '../support/renderApp';
+import { renderNewDevice, runAndSettle, VIEW_LAYOUT } from '../support/renderApp';
 import { listNames } from '../support/screenQueries';
 import { getButton, getHeading, pressButton, waitForPaint } from '../support/userActions';
 
@@ -16,7 +16,8 @@ const renderSubjects = (subjects, isPro = false) =>
 const listRowNames = () => listNames('button', /, 0 h/).map((label) => label.split(',')[0]);
 const getRow = (name) => getButton(new RegExp(`^${name},`));
 
-async function dragRow(subjectId, translationY) {
+async function dragRow(subjectId, rowCount) {
+  const translationY = rowCount * VIEW_LAYOUT.height;
   await runAndSettle(() =>
     fireGestureHandler(getByGestureTestId(`drag-${subjectId}`), [
       { state: State.BEGAN, translationY: 0 },
@@ -35,14 +36,14 @@ async function runRowAction(name, actionName) {
 
 describe('reordering', () => {
   it.each([
-    ['math', 10, ['Math', 'Biology', 'History']],
-    ['math', 100, ['Biology', 'Math', 'History']],
-    ['math', 1000, ['Biology', 'History', 'Math']],
-    ['history', -1000, ['History', 'Math', 'Biology']],
-  ])('by dragging %s %i points gives %j', async (subjectId, translationY, expected) => {
+    ['math', 0.2, ['Math', 'Biology', 'History']],
+    ['math', 1.4, ['Biology', 'Math', 'History']],
+    ['math', 15, ['Biology', 'History', 'Math']],
+    ['history', -15, ['History', 'Math', 'Biology']],
+  ])('by dragging %s %d rows gives %j', async (subjectId, rowCount, expected) => {
     await renderSubjects(THREE_SUBJECTS);
 
-    await dragRow(subjectId, translationY);
+    await dragRow(subjectId, rowCount);
 
     expect(listRowNames()).toEqual(expected);
   });
@@ -50,7 +51,7 @@ describe('reordering', () => {
   it('by dragging stops above the read-only subjects', async () => {
     await renderSubjects(FIVE_SUBJECTS);
 
-    await dragRow('math', 1000);
+    await dragRow('math', 15);
 
     expect(listRowNames()).toEqual(['Biology', 'History', 'Math', 'Art', 'Latin']);
   });
@@ -89,7 +90,7 @@ describe('reordering', () => {
     const device = await renderSubjects(THREE_SUBJECTS);
     device.database.failWrites();
 
-    await dragRow('math', 1000);
+    await dragRow('math', 15);
 
     expect(screen.getByText(/^That could not be saved/)).toBeVisible();
     expect(listRowNames()).toEqual(['Math', 'Biology', 'History']);

@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import { spacing } from '@/components/theme';
 import type { MonthDay } from '@/domain/monthDays';
 import { getDayStart, type MonthKey } from '@/domain/monthKey';
-import { formatDay, formatDuration, formatTime } from '@/i18n/format';
+import { formatDay, formatDuration } from '@/i18n/format';
 import { strings } from '@/i18n/strings';
 import { useSubjects } from '@/state/subjectQueries';
 
@@ -47,7 +47,7 @@ export function DaySessions({
                 {namesById.get(subjectId)}
               </Text>
               <Text variant="caption" color="textSecondary">
-                {formatTime(startedAt)} · {formatDuration(plannedSeconds)}
+                {strings.city.sessionDetail(startedAt, plannedSeconds)}
               </Text>
             </View>
             <Text variant="note" color="textSecondary">

@@ -10,8 +10,8 @@ import { MONTH_LABEL_HEIGHT, SkylineMonth } from './SkylineMonth';
 
 const PITCH = 74;
 const HALF_WIDTH = 23;
-const WIDE_PITCH = 104;
-const MAX_WIDE_MONTH_COUNT = 3;
+/** A city of one, two or three months has wider towers. */
+const WIDE_PITCHES = [140, 124, 104];
 const HOURS_LABEL_HEIGHT = 36;
 
 interface SkylineProps {
@@ -30,7 +30,7 @@ export function Skyline({
   selectedMonthKey,
   onSelect,
 }: SkylineProps): ReactElement {
-  const pitch = months.length <= MAX_WIDE_MONTH_COUNT ? WIDE_PITCH : PITCH;
+  const pitch = WIDE_PITCHES[months.length - 1] ?? PITCH;
   const halfWidth = (HALF_WIDTH * pitch) / PITCH;
   const fixedHeight =
     MONTH_LABEL_HEIGHT + getPlinthDepth(halfWidth) + halfWidth / 2 + HOURS_LABEL_HEIGHT;

@@ -7,6 +7,7 @@ import { Message } from '@/components/Message';
 import { Screen } from '@/components/Screen';
 import { spacing } from '@/components/theme';
 import { useAnnouncement } from '@/components/useAnnouncement';
+import { useSafeHeight } from '@/components/useSafeHeight';
 import { SUBJECT_COLORS } from '@/domain/subject';
 import { strings } from '@/i18n/strings';
 import { BlockPreview } from '@/scene/BlockPreview';
@@ -17,6 +18,8 @@ import { FileContents } from './FileContents';
 import { useImportFlow, type ImportStep } from './useImportFlow';
 
 const text = strings.import;
+/** On a lower window the file's contents take the place of the illustration. */
+const FULL_PREVIEW_MIN_HEIGHT = 640;
 const ILLUSTRATION_COLORS = [SUBJECT_COLORS.blue, SUBJECT_COLORS.teal, SUBJECT_COLORS.orange];
 
 function hasAdditions({ additions }: ImportPreview): boolean {
@@ -43,6 +46,7 @@ function getStepMessage(step: ImportStep): { title: string; body: string } {
 export function ImportScreen(): ReactElement {
   const { step, chooseFile, confirmImport } = useImportFlow();
   const message = getStepMessage(step);
+  const hasIllustration = useSafeHeight() >= FULL_PREVIEW_MIN_HEIGHT || !('preview' in step);
   useAnnouncement(`${message.title}. ${message.body}`);
 
   function renderActions(): ReactElement {
@@ -72,13 +76,15 @@ export function ImportScreen(): ReactElement {
   return (
     <Screen title={text.title} navigation="back" footer={renderActions()}>
       <View style={styles.content}>
-        <View style={styles.illustration}>
-          {step.kind === 'failed' ? (
-            <GapIllustration />
-          ) : (
-            <BlockPreview colors={ILLUSTRATION_COLORS} width={92} hasGlow />
-          )}
-        </View>
+        {hasIllustration && (
+          <View style={styles.illustration}>
+            {step.kind === 'failed' ? (
+              <GapIllustration />
+            ) : (
+              <BlockPreview colors={ILLUSTRATION_COLORS} width={92} hasGlow />
+            )}
+          </View>
+        )}
         <Message {...message} />
         {'preview' in step && <FileContents contents={step.preview.contents} />}
       </View>

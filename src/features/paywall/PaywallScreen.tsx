@@ -6,11 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { navigateBack } from '@/components/navigateBack';
-import { Notice } from '@/components/Notice';
 import { StatusBarCover } from '@/components/StatusBarCover';
 import { Text } from '@/components/Text';
 import { spacing } from '@/components/theme';
 import { createStylesHook } from '@/components/themeContext';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { useSafeHeight } from '@/components/useSafeHeight';
 import { PRO_BENEFITS } from '@/domain/entitlement';
 import { strings } from '@/i18n/strings';
@@ -34,6 +34,7 @@ export function PaywallScreen(): ReactElement {
   const { plansState, selectedPlan, selectPeriod, reloadPlans } = usePlans();
   const { pendingRequest, message, buyPlan, restore, manageSubscription } = useStoreRequest();
   const arePlansFirst = useSafeHeight() < FULL_OFFER_MIN_HEIGHT;
+  useAnnouncement(message);
   const isBusy = pendingRequest !== null;
 
   // A purchase that has just succeeded keeps its screen while the Paywall closes.
@@ -91,7 +92,11 @@ export function PaywallScreen(): ReactElement {
         </View>
       </ScrollView>
       <View style={styles.footer}>
-        {message && <Notice icon="information-circle-outline" message={message} />}
+        {message && (
+          <Text role="status" variant="label" isCentered>
+            {message}
+          </Text>
+        )}
         {renderMainButton()}
         <Text variant="small" color="textSecondary" isCentered>
           {text.renewal}

@@ -15,7 +15,7 @@ const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 18;
 const TRACK_PADDING = 3;
 
-interface PreferenceSwitchProps extends RowLabelProps {
+interface PreferenceSwitchProps extends Omit<RowLabelProps, 'value'> {
   preference: 'isBreakOfferEnabled' | 'isEndSoundEnabled' | 'isKeepAwakeEnabled';
 }
 

@@ -26,19 +26,21 @@ export function ProCard(): ReactElement {
         end={{ x: 1, y: 1 }}
         style={styles.card}
       >
-        <BlockPreview material="marble" colors={[SUBJECT_COLORS.orange]} width={42} />
-        <View style={styles.status}>
-          <Text variant="heading" style={styles.statusText}>
-            {strings.paywall.title}
-          </Text>
-          <Text variant="caption" style={styles.statusText}>
-            {status}
-          </Text>
-        </View>
-        <View style={styles.action}>
-          <Text variant="label" style={styles.actionText}>
-            {action}
-          </Text>
+        <BlockPreview material="marble" colors={[SUBJECT_COLORS.orange]} width={42} minutes={45} />
+        <View style={styles.body}>
+          <View style={styles.status}>
+            <Text variant="heading" style={styles.statusText}>
+              {strings.paywall.title}
+            </Text>
+            <Text variant="caption" style={styles.statusText}>
+              {status}
+            </Text>
+          </View>
+          <View style={styles.action}>
+            <Text variant="label" style={styles.actionText}>
+              {action}
+            </Text>
+          </View>
         </View>
       </LinearGradient>
     </Touchable>
@@ -48,14 +50,16 @@ export function ProCard(): ReactElement {
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.screen,
     borderRadius: radius.lg,
   },
-  status: { flexGrow: 1, flexBasis: 84 },
+  // Without room beside the status, the action moves below it.
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  status: { flexGrow: 1, flexShrink: 1 },
   statusText: { color: fixedColors.white },
   action: {
     paddingHorizontal: spacing.md + 2,

@@ -9,16 +9,20 @@ import { createStylesHook } from '@/components/themeContext';
 export interface RowLabelProps {
   icon: IconName;
   label: string;
+  value?: string;
 }
 
-export function RowLabel({ icon, label }: RowLabelProps): ReactElement {
+export function RowLabel({ icon, label, value }: RowLabelProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.row}>
       <View style={styles.badge}>
         <Icon name={icon} size={17} color="primaryText" />
       </View>
-      <Text style={styles.label}>{label}</Text>
+      <View style={styles.text}>
+        <Text style={styles.label}>{label}</Text>
+        {value !== undefined && <Text color="textSecondary">{value}</Text>}
+      </View>
     </View>
   );
 }
@@ -40,5 +44,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radius.sm,
     backgroundColor: colors.primaryTint,
   },
-  label: { flex: 1 },
+  // Under large text the value moves below the label.
+  text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  label: { flexGrow: 1, flexShrink: 1 },
 }));

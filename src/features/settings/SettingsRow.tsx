@@ -3,14 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Spinner } from '@/components/Spinner';
-import { Text } from '@/components/Text';
 import { spacing } from '@/components/theme';
 import { Touchable } from '@/components/Touchable';
 
 import { RowLabel, type RowLabelProps } from './RowLabel';
 
 interface SettingsRowProps extends RowLabelProps {
-  value?: string;
   isBusy?: boolean;
   onPress: () => void;
 }
@@ -30,8 +28,7 @@ export function SettingsRow({
       onPress={onPress}
       style={styles.row}
     >
-      <RowLabel icon={icon} label={label} />
-      {value !== undefined && <Text color="textSecondary">{value}</Text>}
+      <RowLabel icon={icon} label={label} value={value} />
       {isBusy ? <Spinner /> : <Icon name="chevron-forward" size={17} color="textSecondary" />}
     </Touchable>
   );

@@ -138,7 +138,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: spacing.xs,
-    marginVertical: -spacing.sm,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
   },
   proSize: { justifyContent: 'center' },
 }));

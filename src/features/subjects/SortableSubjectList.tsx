@@ -1,19 +1,19 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
-import { spacing, textVariants } from '@/components/theme';
 import { useGuardedSave } from '@/components/toastContext';
+import { useLayoutBox } from '@/components/useLayoutBox';
 import { getUsableSubjects, type Subject } from '@/domain/subject';
 import { useActions } from '@/state/runtimeContext';
 import { useIsPro } from '@/state/storeHooks';
 
 import { SortableSubjectRow } from './SortableSubjectRow';
 
-const ROW_TEXT_HEIGHT = textVariants.bodyStrong.lineHeight + textVariants.caption.lineHeight;
-const ROW_PADDING = 2 * (spacing.md + 2);
+/** At the default text size. The first row's layout replaces it. */
+const INITIAL_ROW_HEIGHT = 68;
 
 interface SortableSubjectListProps {
   subjects: Subject[];
@@ -28,8 +28,8 @@ export function SortableSubjectList({
   const { moveSubject } = useActions();
   const save = useGuardedSave();
   const movableCount = getUsableSubjects(subjects, useIsPro()).length;
-  const { fontScale } = useWindowDimensions();
-  const rowHeight = Math.ceil(ROW_TEXT_HEIGHT * Math.min(Math.max(fontScale, 1), 2)) + ROW_PADDING;
+  const [rowBox, handleRowLayout] = useLayoutBox();
+  const rowHeight = rowBox?.height ?? INITIAL_ROW_HEIGHT;
 
   const storedOrder = subjects.map((subject) => subject.id);
   const order = useSharedValue(storedOrder);
@@ -57,6 +57,7 @@ export function SortableSubjectList({
           rowHeight={rowHeight}
           order={order}
           onMove={handleMove}
+          onLayout={index === 0 ? handleRowLayout : undefined}
         />
       ))}
     </Card>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -32,6 +32,7 @@ interface SortableSubjectRowProps {
   rowHeight: number;
   order: SharedValue<string[]>;
   onMove: (fromIndex: number, toIndex: number) => void;
+  onLayout: ViewProps['onLayout'];
 }
 
 export function SortableSubjectRow({
@@ -42,6 +43,7 @@ export function SortableSubjectRow({
   rowHeight,
   order,
   onMove,
+  onLayout,
 }: SortableSubjectRowProps): ReactElement {
   const styles = useStyles();
   const { id } = subject;
@@ -78,7 +80,7 @@ export function SortableSubjectRow({
   ].filter(({ toIndex }) => !isReadOnly && toIndex >= 0 && toIndex < movableCount);
 
   return (
-    <Animated.View style={[styles.row, { height: rowHeight }, rowStyle]}>
+    <Animated.View onLayout={onLayout} style={[styles.row, rowStyle]}>
       <Animated.View style={[styles.lift, liftStyle]} />
       <SubjectSummary
         subject={subject}

@@ -43,7 +43,7 @@ export function SubjectSummary({
       style={styles.summary}
     >
       <View style={(subject.archived || isReadOnly) && styles.faded}>
-        <BlockPreview colors={[subject.colorHex]} width={38} />
+        <BlockPreview colors={[subject.colorHex]} width={38} minutes={45} />
       </View>
       <View style={styles.text}>
         <Text variant="bodyStrong" numberOfLines={1}>

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
-import { Notice } from '@/components/Notice';
+import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { radius, spacing } from '@/components/theme';
 import { createStylesHook } from '@/components/themeContext';
@@ -11,9 +11,45 @@ import { useGuardedSave } from '@/components/toastContext';
 import { MINUTE_MS, MINUTE_SECONDS, SECOND_MS } from '@/domain/time';
 import { formatCountdown } from '@/i18n/format';
 import { strings } from '@/i18n/strings';
+import type { BreakOffer } from '@/state/createBreakActions';
 import { useActions } from '@/state/runtimeContext';
-import { useClock, useSessionState, useSetting } from '@/state/storeHooks';
+import { useClock, useSetting } from '@/state/storeHooks';
 import { useBreakOffer } from '@/state/useBreakOffer';
+
+function BreakPill({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View style={useStyles().pill}>
+      <Icon name="cafe-outline" color="primaryText" />
+      {children}
+    </View>
+  );
+}
+
+function OfferedBreak({ offer }: { offer: BreakOffer }): ReactElement {
+  const styles = useStyles();
+  const { startBreak, declineBreak } = useActions();
+  const save = useGuardedSave();
+  return (
+    <BreakPill>
+      <View style={styles.offer}>
+        <Button
+          variant="link"
+          label={strings.break.take}
+          onPress={() => save(() => startBreak(offer))}
+        />
+        <Text variant="note" color="textSecondary">
+          {strings.break.length(offer.lengthSeconds / MINUTE_SECONDS)}
+        </Text>
+      </View>
+      <IconButton
+        icon="close"
+        variant="plain"
+        accessibilityLabel={strings.common.dismiss}
+        onPress={() => save(() => declineBreak(offer))}
+      />
+    </BreakPill>
+  );
+}
 
 function BreakCountdown({ endsAt, lengthMs }: { endsAt: number; lengthMs: number }): ReactElement {
   const styles = useStyles();
@@ -21,8 +57,7 @@ function BreakCountdown({ endsAt, lengthMs }: { endsAt: number; lengthMs: number
   const save = useGuardedSave();
   const remainingMs = useClock((nowMs) => Math.min(Math.max(endsAt - nowMs, 0), lengthMs));
   return (
-    <View style={styles.countdown}>
-      <Icon name="cafe-outline" color="primaryText" />
+    <BreakPill>
       <View
         accessible
         role="timer"
@@ -42,50 +77,41 @@ function BreakCountdown({ endsAt, lengthMs }: { endsAt: number; lengthMs: number
         accessibilityLabel={strings.break.spokenSkip}
         onPress={() => save(skipBreak)}
       />
-    </View>
+    </BreakPill>
   );
 }
 
 /** The offer of a break after a block, or the countdown of the break that is running. */
 export function BreakCard(): ReactElement | null {
-  const { startBreak, declineBreak } = useActions();
-  const save = useGuardedSave();
   const offer = useBreakOffer();
   const endsAt = useSetting('breakEndsAt');
   const lengthSeconds = useSetting('breakSeconds');
-  const isIdle = useSessionState(({ phase }) => phase.kind === 'idle');
 
   if (endsAt !== null && lengthSeconds !== null) {
     return <BreakCountdown endsAt={endsAt} lengthMs={lengthSeconds * SECOND_MS} />;
   }
-  if (!offer || !isIdle) return null;
-  return (
-    <Notice
-      icon="cafe-outline"
-      message={strings.break.offer(offer.lengthSeconds / MINUTE_SECONDS)}
-      onDismiss={() => save(() => declineBreak(offer))}
-    >
-      <Button
-        variant="link"
-        label={strings.break.take}
-        onPress={() => save(() => startBreak(offer))}
-      />
-    </Notice>
-  );
+  return offer && <OfferedBreak offer={offer} />;
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  countdown: {
+  pill: {
     alignSelf: 'flex-start',
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingStart: spacing.md + 2,
+    paddingStart: spacing.lg,
     paddingEnd: spacing.xs,
-    borderRadius: radius.pill,
+    borderRadius: radius.lg + spacing.xs,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
+  },
+  offer: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
   },
   time: {
     flexShrink: 1,
@@ -93,5 +119,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     gap: spacing.sm,
+    paddingStart: spacing.md,
+    paddingEnd: spacing.xs,
   },
 }));
