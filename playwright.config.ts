@@ -28,7 +28,7 @@ export default defineConfig({
     { name: 'benchmark', testDir: 'e2e/benchmark', workers: 1 },
   ],
   webServer: {
-    command: `sirv dev/dist --single --etag --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
+    command: `npm run serve:preview -- --port ${PREVIEW_PORT}`,
     url: PREVIEW_URL,
   },
 });
