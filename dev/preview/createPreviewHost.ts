@@ -28,6 +28,7 @@ export async function createPreviewHost(): Promise<DevHost> {
       lifecycle: createAppLifecycle(),
       notifications,
       haptics: { playLightImpact: () => Promise.resolve() },
+      nativeTheme: { setAppearance: () => undefined },
       imageCapture: createBrowserImageCapture(),
       files: createBrowserFiles(),
       storeReview: { requestReview: () => Promise.resolve('unavailable') },

@@ -16,7 +16,7 @@ interface ConfirmSheetProps {
   onCancel: () => void;
 }
 
-/** The safe choice is the prominent one. */
+/** The safe choice is the prominent and the lowest one, where the second tap of a double tap lands. */
 export function ConfirmSheet({
   title,
   message,
@@ -28,12 +28,12 @@ export function ConfirmSheet({
 }: ConfirmSheetProps): ReactElement {
   return (
     <Sheet title={title} message={message} onClose={onCancel}>
-      <Button label={cancelLabel} onPress={onCancel} />
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'destructiveLink' : 'link'}
         onPress={onConfirm}
       />
+      <Button label={cancelLabel} onPress={onCancel} />
     </Sheet>
   );
 }

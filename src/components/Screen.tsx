@@ -9,6 +9,7 @@ import { navigateBack } from './navigateBack';
 import { Text } from './Text';
 import { HEADER_HEIGHT, spacing } from './theme';
 import { createStylesHook } from './themeContext';
+import { useIsAfterFirstRender } from './useIsAfterFirstRender';
 
 interface ScreenProps extends PropsWithChildren {
   title: string;
@@ -22,6 +23,7 @@ interface ScreenProps extends PropsWithChildren {
 export function Screen({ title, navigation, footer, children }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isAfterFirstRender = useIsAfterFirstRender();
   const bottomInset = navigation === 'tab' ? 0 : insets.bottom;
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
@@ -51,7 +53,7 @@ export function Screen({ title, navigation, footer, children }: ScreenProps): Re
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          {children}
+          {isAfterFirstRender && children}
         </ScrollView>
         {footer !== undefined && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>

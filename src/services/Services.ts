@@ -3,6 +3,7 @@ import type { View } from 'react-native';
 import type { Database } from '@/data/Database';
 import type { BackgroundEvent } from '@/domain/backgroundEvent';
 import type { ActiveEntitlement, Entitlement, Plan, PurchaseResult } from '@/domain/entitlement';
+import type { Appearance } from '@/domain/settings';
 import type { PixelSize } from '@/domain/shareImage';
 import type { ClockSample } from '@/domain/time';
 
@@ -63,6 +64,11 @@ export interface Haptics {
   playLightImpact: () => Promise<void>;
 }
 
+/** Themes what the system draws for the app, such as the share sheet and the text menu. */
+export interface NativeTheme {
+  setAppearance: (appearance: Appearance) => void;
+}
+
 export interface CapturedImage {
   uri: string;
   /** Deletes the temporary file. */
@@ -103,6 +109,7 @@ export interface Services {
   billing: Billing;
   notifications: Notifications;
   haptics: Haptics;
+  nativeTheme: NativeTheme;
   imageCapture: ImageCapture;
   files: Files;
   storeReview: StoreReview;

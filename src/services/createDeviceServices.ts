@@ -5,6 +5,7 @@ import { createDeviceFiles } from './createDeviceFiles';
 import { createHaptics } from './createHaptics';
 import { createImageCapture } from './createImageCapture';
 import { createLocalNotifications } from './createLocalNotifications';
+import { createNativeTheme } from './createNativeTheme';
 import { createSqliteDatabase } from './createSqliteDatabase';
 import { createStoreReview } from './createStoreReview';
 import { createSystemClock } from './createSystemClock';
@@ -19,6 +20,7 @@ export function createDeviceServices(): Omit<Services, 'billing' | 'screenLock'>
     lifecycle: createAppLifecycle(),
     notifications: createLocalNotifications(),
     haptics: createHaptics(),
+    nativeTheme: createNativeTheme(),
     imageCapture: createImageCapture(),
     files: createDeviceFiles(),
     storeReview: createStoreReview(),

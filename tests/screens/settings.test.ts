@@ -77,6 +77,14 @@ describe('Appearance', () => {
     expect(getHeading('Settings')).toHaveStyle({ color });
   });
 
+  it('reaches what the system draws for the app', async () => {
+    const device = await renderSettings();
+
+    await chooseAppearance('Dark');
+
+    expect(device.nativeTheme.setAppearance).toHaveBeenLastCalledWith('dark');
+  });
+
   it('survives a relaunch', async () => {
     const device = await renderSettings();
     await chooseAppearance('Dark');

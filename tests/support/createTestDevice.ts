@@ -63,6 +63,7 @@ export async function createTestDevice({
     billing,
     notifications: createFakeNotifications(),
     haptics: { playLightImpact: jest.fn().mockResolvedValue(undefined) },
+    nativeTheme: { setAppearance: jest.fn() },
     imageCapture: {
       capturePng: jest.fn().mockResolvedValue({ uri: 'file:///capture.png', release: jest.fn() }),
     },

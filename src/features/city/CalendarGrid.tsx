@@ -1,22 +1,17 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { mixColors } from '@/components/colorMath';
 import { Text } from '@/components/Text';
-import { radius, spacing } from '@/components/theme';
-import { createStylesHook, useTheme } from '@/components/themeContext';
-import { Touchable } from '@/components/Touchable';
+import { spacing } from '@/components/theme';
 import type { MonthDay } from '@/domain/monthDays';
 import { getDayStart, type MonthKey } from '@/domain/monthKey';
-import { formatNumber, formatShortHours, formatWeekday } from '@/i18n/format';
+import { formatWeekday } from '@/i18n/format';
 import { WEEK_STARTS_ON } from '@/i18n/locale';
 import { strings } from '@/i18n/strings';
 
+import { CalendarDay, COLUMN_WIDTH, MAX_FONT_SCALE } from './CalendarDay';
+
 const DAYS_PER_WEEK = 7;
-/** The share of the primary colour at each level. The step to 1 skips the tones that no text suits. */
-const SHADE_RATIOS = [0, 0.18, 0.34, 0.5, 1];
-/** Seven columns share the width. Each day has a spoken label, and its list below scales in full. */
-const MAX_FONT_SCALE = 1.2;
 
 interface CalendarGridProps {
   monthKey: MonthKey;
@@ -31,8 +26,6 @@ export function CalendarGrid({
   selectedDay,
   onSelect,
 }: CalendarGridProps): ReactElement {
-  const styles = useStyles();
-  const { colors } = useTheme();
   const blankCount =
     (getDayStart(monthKey).getDay() - WEEK_STARTS_ON + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   const maxSeconds = Math.max(...days.map((day) => day.completedSeconds), 1);
@@ -54,46 +47,21 @@ export function CalendarGrid({
       {Array.from({ length: blankCount }, (_, index) => (
         <View key={`blank ${index}`} style={styles.cell} />
       ))}
-      {days.map((day) => {
-        const { dayOfMonth, completedSeconds } = day;
-        const level = Math.ceil(((SHADE_RATIOS.length - 1) * completedSeconds) / maxSeconds);
-        const shadeRatio = SHADE_RATIOS[level] ?? 0;
-        const textColor = shadeRatio === 1 ? 'onPrimary' : 'text';
-        const isSelected = day === selectedDay;
-        return (
-          <Touchable
-            key={dayOfMonth}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={strings.city.spokenDay(getDayStart(monthKey, dayOfMonth), completedSeconds)}
-            onPress={() => onSelect(dayOfMonth)}
-            style={[styles.cell, styles.day, isSelected && styles.selectedDay]}
-          >
-            <View
-              style={[
-                styles.tile,
-                { backgroundColor: mixColors(colors.surface, colors.primary, shadeRatio) },
-              ]}
-            >
-              <Text
-                variant="label"
-                color={level === 0 ? 'textSecondary' : textColor}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-              >
-                {formatNumber(dayOfMonth)}
-              </Text>
-              <Text variant="small" color={textColor} numberOfLines={1} allowFontScaling={false}>
-                {level > 0 ? formatShortHours(completedSeconds) : ' '}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      {days.map((day) => (
+        <CalendarDay
+          key={day.dayOfMonth}
+          monthKey={monthKey}
+          day={day}
+          maxSeconds={maxSeconds}
+          isSelected={day === selectedDay}
+          onSelect={onSelect}
+        />
+      ))}
     </View>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   // Seven touch targets need 308 points, which is more than the screen margins leave on a small phone.
   grid: {
     alignSelf: 'center',
@@ -102,15 +70,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
   },
-  cell: { width: '14.28%' },
+  cell: { width: COLUMN_WIDTH },
   weekday: { paddingBottom: spacing.xs },
-  day: {
-    height: 54,
-    padding: 1,
-    borderRadius: radius.md,
-    borderWidth: 2,
-    borderColor: 'transparent',
-  },
-  selectedDay: { borderColor: colors.text },
-  tile: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.md - 3 },
-}));
+});

@@ -1,5 +1,5 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 
 import { Screen } from '@/components/Screen';
 import { getDayStart, type MonthKey } from '@/domain/monthKey';
@@ -21,16 +21,19 @@ function MonthCalendar({ monthKey }: { monthKey: MonthKey }): ReactElement {
     days.find((day) => getDayStart(monthKey, day.dayOfMonth).getTime() === todayStartMs) ??
     days[0];
 
+  // The selection moves first, and a long list follows.
+  const listedDay = useDeferredValue(selectedDay);
+
   return (
-    <Screen title={formatMonthAndYear(monthKey)} navigation="back">
+    <>
       <CalendarGrid
         monthKey={monthKey}
         days={days}
         selectedDay={selectedDay}
         onSelect={setTappedDay}
       />
-      {selectedDay && <DaySessions monthKey={monthKey} day={selectedDay} />}
-    </Screen>
+      {listedDay && <DaySessions monthKey={monthKey} day={listedDay} />}
+    </>
   );
 }
 
@@ -42,5 +45,9 @@ export function CalendarScreen(): ReactElement {
   if (!month) return <Redirect href="/city" />;
   if (month.isLocked)
     return <Redirect href={{ pathname: '/paywall', params: { benefit: 'history' } }} />;
-  return <MonthCalendar monthKey={month.monthKey} />;
+  return (
+    <Screen title={formatMonthAndYear(monthKey)} navigation="back">
+      <MonthCalendar monthKey={monthKey} />
+    </Screen>
+  );
 }

@@ -11,6 +11,7 @@ import { Text } from '@/components/Text';
 import { spacing } from '@/components/theme';
 import { createStylesHook } from '@/components/themeContext';
 import { useAnnouncement } from '@/components/useAnnouncement';
+import { useIsAfterFirstRender } from '@/components/useIsAfterFirstRender';
 import { useSafeHeight } from '@/components/useSafeHeight';
 import { PRO_BENEFITS } from '@/domain/entitlement';
 import { strings } from '@/i18n/strings';
@@ -33,6 +34,7 @@ export function PaywallScreen(): ReactElement {
   const params = useLocalSearchParams<{ benefit?: string }>();
   const { plansState, selectedPlan, selectPeriod, reloadPlans } = usePlans();
   const { pendingRequest, message, buyPlan, restore, manageSubscription } = useStoreRequest();
+  const isAfterFirstRender = useIsAfterFirstRender();
   const arePlansFirst = useSafeHeight() < FULL_OFFER_MIN_HEIGHT;
   useAnnouncement(message);
   const isBusy = pendingRequest !== null;
@@ -64,32 +66,36 @@ export function PaywallScreen(): ReactElement {
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
       <StatusBarCover />
       <ScrollView bounces={false} tabIndex={0} contentContainerStyle={styles.scrollContent}>
-        <PaywallHero />
-        <View style={[styles.content, activePlan && styles.activeContent]}>
-          <View>
-            {leadBenefit && (
-              <Text variant="overline" color="primaryText" isCentered>
-                {text.title}
-              </Text>
-            )}
-            <Text role="heading" variant={leadBenefit ? 'subtitle' : 'title'} isCentered>
-              {activePlan ? text.activeTitle : title}
-            </Text>
-            <Text variant="note" color="textSecondary" isCentered style={styles.tagline}>
-              {activePlan ? text.activePlan(activePlan) : text.alwaysFree}
-            </Text>
-          </View>
-          {!arePlansFirst && <BenefitList leadBenefit={leadBenefit} />}
-          {!activePlan && (
-            <PlanPicker
-              plansState={plansState}
-              selectedPlan={selectedPlan}
-              isDisabled={isBusy}
-              onSelect={selectPeriod}
-            />
-          )}
-          {arePlansFirst && <BenefitList leadBenefit={leadBenefit} />}
-        </View>
+        {isAfterFirstRender && (
+          <>
+            <PaywallHero />
+            <View style={[styles.content, activePlan && styles.activeContent]}>
+              <View>
+                {leadBenefit && (
+                  <Text variant="overline" color="primaryText" isCentered>
+                    {text.title}
+                  </Text>
+                )}
+                <Text role="heading" variant={leadBenefit ? 'subtitle' : 'title'} isCentered>
+                  {activePlan ? text.activeTitle : title}
+                </Text>
+                <Text variant="note" color="textSecondary" isCentered style={styles.tagline}>
+                  {activePlan ? text.activePlan(activePlan) : text.alwaysFree}
+                </Text>
+              </View>
+              {!arePlansFirst && <BenefitList leadBenefit={leadBenefit} />}
+              {!activePlan && (
+                <PlanPicker
+                  plansState={plansState}
+                  selectedPlan={selectedPlan}
+                  isDisabled={isBusy}
+                  onSelect={selectPeriod}
+                />
+              )}
+              {arePlansFirst && <BenefitList leadBenefit={leadBenefit} />}
+            </View>
+          </>
+        )}
       </ScrollView>
       <View style={styles.footer}>
         {message && (

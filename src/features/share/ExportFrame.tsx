@@ -2,23 +2,25 @@ import { useRef, type ReactElement } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { runAfterPaint } from '@/components/runAfterPaint';
+import type { ShareRange } from '@/components/ShareButton';
 import { getCaptureLayoutWidth, type PixelSize } from '@/domain/shareImage';
 import { useServices } from '@/state/runtimeContext';
 
 import { ShareFrame } from './ShareFrame';
-import type { Poster } from './usePoster';
+import { usePoster } from './usePoster';
 
 const FILE_NAME = 'storey-city.png';
 
 interface ExportFrameProps {
-  poster: Poster;
+  range: ShareRange;
   imageSize: PixelSize;
   onFinish: (result: 'shared' | 'failed') => void;
 }
 
 /** Mounting this exports once: it lays the frame out off screen at full size, captures and shares it. */
-export function ExportFrame({ poster, imageSize, onFinish }: ExportFrameProps): ReactElement {
+export function ExportFrame({ range, imageSize, onFinish }: ExportFrameProps): ReactElement {
   const { imageCapture, files } = useServices();
+  const poster = usePoster(range);
   const frameRef = useRef<View>(null);
   const hasStartedRef = useRef(false);
 

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { openPaywall } from '@/components/openPaywall';
@@ -8,43 +8,31 @@ import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import type { ShareRange } from '@/components/ShareButton';
 import { Text } from '@/components/Text';
-import { radius, spacing, TOUCH_TARGET_SIZE } from '@/components/theme';
-import { createStylesHook } from '@/components/themeContext';
+import { spacing, TOUCH_TARGET_SIZE } from '@/components/theme';
 import { useToast } from '@/components/toastContext';
 import { Touchable } from '@/components/Touchable';
-import { useLayoutBox } from '@/components/useLayoutBox';
 import { getShareImageSize } from '@/domain/shareImage';
-import { formatHours } from '@/i18n/format';
 import { strings } from '@/i18n/strings';
 import { useIsPro } from '@/state/storeHooks';
 
 import { ExportFrame } from './ExportFrame';
-import { ShareFrame } from './ShareFrame';
-import { POSTER, usePoster, type Poster } from './usePoster';
+import { SharePreview } from './SharePreview';
 
 const RANGES = [
   { key: 'month', label: strings.share.thisMonth },
   { key: 'all', label: strings.share.allMonths },
 ] as const;
 
-function describePoster({ period, completedSeconds, legend }: Poster): string {
-  const entries = legend.entries.map(
-    (entry) => `${entry.name} ${formatHours(entry.completedSeconds)}`,
-  );
-  return strings.share.spokenPreview(period, formatHours(completedSeconds), entries);
-}
-
 export function ShareScreen(): ReactElement {
-  const styles = useStyles();
   const showToast = useToast();
   const isPro = useIsPro();
   const params = useLocalSearchParams<{ range?: string }>();
   const [range, setRange] = useState<ShareRange>(params.range === 'month' ? 'month' : 'all');
-  const [stage, handleStageLayout] = useLayoutBox();
-  const poster = usePoster(range);
   const imageSize = getShareImageSize(isPro);
-  // An export keeps the poster that was on screen when it began.
-  const [exportedPoster, setExportedPoster] = useState<Poster | null>(null);
+  // An export keeps the range that was on screen when it began.
+  const [exportedRange, setExportedRange] = useState<ShareRange | null>(null);
+  // The spinner shows first, and the full-size frame mounts after it.
+  const mountedRange = useDeferredValue(exportedRange);
 
   const footer = (
     <>
@@ -59,9 +47,9 @@ export function ShareScreen(): ReactElement {
       />
       <Button
         icon="share-outline"
-        label={exportedPoster ? strings.share.exporting : strings.share.export}
-        isBusy={exportedPoster !== null}
-        onPress={() => setExportedPoster(poster)}
+        label={exportedRange ? strings.share.exporting : strings.share.export}
+        isBusy={exportedRange !== null}
+        onPress={() => setExportedRange(range)}
       />
       <View style={styles.sizes}>
         <Text variant="caption" color="textSecondary">
@@ -82,31 +70,14 @@ export function ShareScreen(): ReactElement {
   return (
     <>
       <Screen title={strings.share.title} navigation="close" footer={footer}>
-        <View
-          accessible
-          role="img"
-          aria-label={describePoster(poster)}
-          onLayout={handleStageLayout}
-          style={styles.stage}
-        >
-          {stage && (
-            <View style={styles.preview}>
-              <ShareFrame
-                poster={poster}
-                width={Math.floor(
-                  Math.min(stage.width, (stage.height * POSTER.width) / POSTER.height),
-                )}
-              />
-            </View>
-          )}
-        </View>
+        <SharePreview range={range} />
       </Screen>
-      {exportedPoster && (
+      {exportedRange && mountedRange && (
         <ExportFrame
-          poster={exportedPoster}
+          range={exportedRange}
           imageSize={imageSize}
           onFinish={(result) => {
-            setExportedPoster(null);
+            setExportedRange(null);
             if (result === 'failed') showToast(strings.share.exportFailed);
           }}
         />
@@ -115,21 +86,7 @@ export function ShareScreen(): ReactElement {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  stage: {
-    flexGrow: 1,
-    minHeight: 200,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: -spacing.sm,
-  },
-  preview: {
-    position: 'absolute',
-    overflow: 'hidden',
-    borderRadius: radius.lg,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
+const styles = StyleSheet.create({
   sizes: {
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
@@ -142,4 +99,4 @@ const useStyles = createStylesHook(({ colors }) => ({
     marginBottom: -spacing.md,
   },
   proSize: { justifyContent: 'center' },
-}));
+});

@@ -4,13 +4,13 @@ import rubikRegular from '@assets/fonts/Rubik-Regular.ttf';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type PropsWithChildren, type ReactElement } from 'react';
 
 import { fonts } from '@/components/theme';
 import { AppearanceContext } from '@/components/themeContext';
 import { strings } from '@/i18n/strings';
 import type { CreateServices } from '@/services/Services';
-import { RuntimeContext } from '@/state/runtimeContext';
+import { RuntimeContext, useServices } from '@/state/runtimeContext';
 import { useSetting } from '@/state/storeHooks';
 import { useRuntimeLoader } from '@/state/useRuntimeLoader';
 
@@ -24,7 +24,11 @@ const FONT_SOURCES = {
 };
 
 function AppearanceProvider({ children }: PropsWithChildren): ReactElement {
-  return <AppearanceContext value={useSetting('appearance')}>{children}</AppearanceContext>;
+  const { nativeTheme } = useServices();
+  // A new theme renders every screen, so the tap that chose it is answered first.
+  const appearance = useDeferredValue(useSetting('appearance'));
+  useEffect(() => nativeTheme.setAppearance(appearance), [nativeTheme, appearance]);
+  return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
 }
 
 interface AppProviderProps extends PropsWithChildren {

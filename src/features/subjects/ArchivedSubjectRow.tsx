@@ -32,7 +32,9 @@ export function ArchivedSubjectRow({
 
   return (
     <View style={styles.row}>
-      <SubjectSummary subject={subject} completedSeconds={completedSeconds} />
+      <View style={styles.summary}>
+        <SubjectSummary subject={subject} completedSeconds={completedSeconds} />
+      </View>
       <Button
         variant="link"
         label={strings.subjects.unarchive}
@@ -44,5 +46,13 @@ export function ArchivedSubjectRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.xs },
+  // Under large text the action moves below the name.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingEnd: spacing.xs,
+  },
+  summary: { flexDirection: 'row', flexGrow: 1, flexBasis: '60%' },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,13 +22,15 @@ export function TowerScreen(): ReactElement {
   const [stage, handleStageLayout] = useLayoutBox();
   const monthKey = useCurrentMonthKey();
   const sessions = useMonthSessions(monthKey);
+  // Most writes happen on another screen, whose response must not wait for this drawing.
+  const drawnSessions = useDeferredValue(sessions);
   const subjects = useSubjects();
   const activeSubjects = subjects.filter((subject) => !subject.archived);
   const isFirstLaunch = subjects.length === 0;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      {stage && <TowerScene blocks={sessions} stage={stage} />}
+      {stage && <TowerScene blocks={drawnSessions} stage={stage} />}
       {/* Under large text the header scrolls, so that Start stays on screen. */}
       <ScrollView
         alwaysBounceVertical={false}
