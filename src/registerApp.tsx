@@ -5,7 +5,7 @@ import { Fragment, type ComponentType, type PropsWithChildren, type ReactElement
 
 import { AppProvider } from '@/features/shell/AppProvider';
 import type { CreateServices } from '@/services/Services';
-import { runInBackground } from '@/state/bestEffort';
+import { ignoreRejection } from '@/state/bestEffort';
 
 /** Both entry points call this. `Wrapper` lets the dev entry put its own shell around the app. */
 export function registerApp(
@@ -13,7 +13,7 @@ export function registerApp(
   Wrapper: ComponentType<PropsWithChildren> = Fragment,
 ): void {
   // A custom entry skips the router's own hold. AppProvider releases this one.
-  runInBackground(preventAutoHideAsync());
+  ignoreRejection(preventAutoHideAsync());
   const routes = require.context('./app');
 
   registerRootComponent(function App(): ReactElement {

@@ -2,8 +2,8 @@ import { expect, test } from '../support/fixtures';
 
 async function deleteAllData(app) {
   await app.openSettingsRow('Delete all data');
-  await app.tap('Continue');
-  await app.tap('Delete everything');
+  await app.tapControl('Continue');
+  await app.tapControl('Delete everything');
   await app.waitForTower();
 }
 
@@ -27,14 +27,14 @@ test('deleted data stays deleted after a reload', async ({ app, page }) => {
 test('export, delete all and import restore every subject and session', async ({ app }) => {
   const expectedSubjects = await app.querySubjects();
   const expectedSessions = await app.querySessions();
-  await app.tap('Settings', 'tab');
+  await app.tapControl('Settings', 'tab');
   const exportPath = await app.downloadFile('Export data');
   await deleteAllData(app);
 
-  await app.tap('New phone? Import your city');
+  await app.tapControl('New phone? Import your city');
   await app.chooseFile(exportPath);
-  await app.tap('Import');
-  await app.tap('Done');
+  await app.tapControl('Import');
+  await app.tapControl('Done');
   await app.waitForTower();
 
   expect(await app.querySubjects()).toEqual(expectedSubjects);
@@ -48,7 +48,7 @@ test('Try again opens a database that failed to open, with its data', async ({ a
   await app.waitForText('Storey could not open your data');
 
   await app.runControl('setFault', 'none');
-  await app.tap('Try again');
+  await app.tapControl('Try again');
 
   await expect(app.getTower()).toHaveAccessibleName(expectedSummary);
 });

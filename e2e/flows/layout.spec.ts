@@ -53,11 +53,11 @@ test.describe('a tower of 300 blocks', () => {
 test('City mounts no more SVG elements for ten years than for two', async ({ app, page }) => {
   async function countCityElements(datasetName) {
     await app.seedData(datasetName, { isPro: true });
-    await app.tap('City', 'tab');
+    await app.tapControl('City', 'tab');
     await app.waitForText('October 2026');
     await waitForStableLayout(page);
     const elementCount = await page.locator('svg, svg *').count();
-    await app.tap('Tower', 'tab');
+    await app.tapControl('Tower', 'tab');
     return elementCount;
   }
 

@@ -35,24 +35,24 @@ for (const { locale, typedMinutes, ...expected } of LOCALES) {
 
     // In a browser, expo-localization reports no first weekday, so weeks start on Monday.
     test('City formats the days of a week', async ({ app, page }) => {
-      await app.tap('City', 'tab');
+      await app.tapControl('City', 'tab');
 
       const firstWeek = page.getByRole('img', { name: /^Days / }).first();
       await expect(firstWeek).toHaveText(expected.firstWeek);
     });
 
     test('the calendar formats the day and the start time', async ({ app }) => {
-      await app.tap('City', 'tab');
-      await app.tap('Calendar');
+      await app.tapControl('City', 'tab');
+      await app.tapControl('Calendar');
 
       await expect(app.getControl(expected.day, 'heading')).toBeVisible();
       await expect(app.getText(expected.session)).toBeVisible();
     });
 
     test('a custom length can be typed in the digits of the locale', async ({ app }) => {
-      await app.tap('Custom', 'radio');
+      await app.tapControl('Custom', 'radio');
       await app.getControl('Minutes', 'textbox').fill(typedMinutes);
-      await app.tap('Set length');
+      await app.tapControl('Set length');
       await app.startSession();
 
       expect((await app.querySessions()).at(-1)).toMatchObject({ planned_seconds: 2220 });

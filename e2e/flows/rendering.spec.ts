@@ -49,7 +49,7 @@ test('a session commits at most once a minute while the label is hidden', async 
 });
 
 test('a session commits once a second while the label is shown', async ({ app, page }) => {
-  await app.tap(/ percent, /);
+  await app.tapControl(/ percent, /);
   await app.waitForText(/ left$/);
 
   expect(await countCommits(page, 10_000)).toBeGreaterThanOrEqual(9);

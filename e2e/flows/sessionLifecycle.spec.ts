@@ -55,8 +55,8 @@ test('acceptance 6: opening City right after completion keeps the block', async 
   await app.runControl('advanceTime', 1499);
   await page.clock.runFor(1000);
 
-  await app.tap('Block built');
-  await app.tap('City', 'tab');
+  await app.tapControl('Block built');
+  await app.tapControl('City', 'tab');
   await page.clock.resume();
 
   await expect(app.getControl('October 2026: 0.42 h, 1 block, 0 gaps', 'radio')).toBeVisible();
@@ -107,14 +107,14 @@ test('Try again saves a block whose write failed', async ({ app }) => {
   await app.waitForText(/could not be saved yet/);
 
   await app.runControl('setFault', 'none');
-  await app.tap('Try again');
+  await app.tapControl('Try again');
 
   await expect(app.getTower()).toHaveAccessibleName(ONE_BLOCK);
 });
 
 test('a break survives a reload', async ({ app, page }) => {
   await app.completeSession(25);
-  await app.tap('Take a break');
+  await app.tapControl('Take a break');
 
   await page.reload();
 

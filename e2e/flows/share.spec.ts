@@ -18,8 +18,8 @@ test.use({ deviceScaleFactor: 3 });
 
 async function openShare(app, isPro) {
   await app.seedData('five-months', { isPro });
-  await app.tap('Share');
-  await app.tap('All months', 'radio');
+  await app.tapControl('Share');
+  await app.tapControl('All months', 'radio');
 }
 
 async function capturePreview(page) {
@@ -57,10 +57,10 @@ for (const { plan, isPro, expectedSize } of PLANS) {
 test('the comparison rejects the export of a poster with one more block', async ({ app, page }) => {
   await openShare(app, false);
   const preview = await capturePreview(page);
-  await app.tap('Close');
+  await app.tapControl('Close');
   await app.completeSession(25);
-  await app.tap('Share');
-  await app.tap('All months', 'radio');
+  await app.tapControl('Share');
+  await app.tapControl('All months', 'radio');
 
   const difference = getPosterDifference(preview, await exportImage(app));
 

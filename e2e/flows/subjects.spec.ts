@@ -12,7 +12,7 @@ async function dragRow(page, fromIndex, toIndex) {
 
 test.beforeEach(async ({ app }) => {
   await app.seedData('first-week');
-  await app.tap('Manage subjects');
+  await app.tapControl('Manage subjects');
 });
 
 for (const { fromIndex, toIndex, expectedNames } of [
@@ -24,7 +24,7 @@ for (const { fromIndex, toIndex, expectedNames } of [
     page,
   }) => {
     await dragRow(page, fromIndex, toIndex);
-    await app.tap('Back');
+    await app.tapControl('Back');
 
     const chips = app.getControl('Subject', 'radiogroup').getByRole('radio');
     await expect(chips).toHaveText(expectedNames);
@@ -32,10 +32,10 @@ for (const { fromIndex, toIndex, expectedNames } of [
 }
 
 test('a renamed subject shows in the list on return', async ({ app }) => {
-  await app.tap(/^Math, /);
+  await app.tapControl(/^Math, /);
 
   await app.getControl('Name', 'textbox').fill('Algebra');
-  await app.tap('Save');
+  await app.tapControl('Save');
 
   await expect(app.getControl(/^Algebra, /)).toBeVisible();
 });

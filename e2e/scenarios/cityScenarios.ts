@@ -13,13 +13,13 @@ const PRO = { isPro: true };
 
 async function openCity(app, data, options = {}) {
   await app.seedData(data, options);
-  await app.tap('City', 'tab');
+  await app.tapControl('City', 'tab');
   await app.waitForText(/ h in .+ months?$/);
 }
 
 async function openCalendar(app) {
   await openCity(app, 'five-months');
-  await app.tap('Calendar');
+  await app.tapControl('Calendar');
   await app.getControl('Calendar', 'radiogroup').waitFor();
 }
 
@@ -40,7 +40,7 @@ export const cityScenarios: Scenario[] = [
     name: 'city_flagged-week',
     async arrange(app) {
       await openCity(app, 'five-months');
-      await app.tap(/^September 2026/, 'radio');
+      await app.tapControl(/^September 2026/, 'radio');
       await app.waitForText('No blocks');
     },
   },
@@ -48,7 +48,7 @@ export const cityScenarios: Scenario[] = [
     name: 'city_empty-months',
     async arrange(app) {
       await openCity(app, createCityData([30, 0, 0, 42, 20]), PRO);
-      await app.tap(/^August 2026/, 'radio');
+      await app.tapControl(/^August 2026/, 'radio');
       await app.waitForText('No sessions this month.');
     },
   },
@@ -73,7 +73,7 @@ export const cityScenarios: Scenario[] = [
     name: 'calendar_empty-day',
     async arrange(app) {
       await openCalendar(app);
-      await app.tap(/ 30 October/, 'radio');
+      await app.tapControl(/ 30 October/, 'radio');
       await app.waitForText('No sessions on this day.');
     },
   },

@@ -21,7 +21,7 @@ export const errorScenarios: Scenario[] = [
     name: 'error_crash',
     async arrange(app) {
       await app.runControl('setFault', 'database-read');
-      await app.tap('City', 'tab');
+      await app.tapControl('City', 'tab');
       await app.waitForText('Something went wrong');
     },
   },

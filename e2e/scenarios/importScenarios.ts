@@ -51,7 +51,7 @@ export const importScenarios: Scenario[] = [
     async arrange(app) {
       await previewFile(app);
       await app.pauseClock();
-      await app.tap('Import');
+      await app.tapControl('Import');
       await app.waitForText('Importing…');
     },
   },
@@ -59,7 +59,7 @@ export const importScenarios: Scenario[] = [
     name: 'import_done',
     async arrange(app) {
       await previewFile(app);
-      await app.tap('Import');
+      await app.tapControl('Import');
       await app.waitForText('Your city has arrived');
     },
   },
@@ -68,7 +68,7 @@ export const importScenarios: Scenario[] = [
     async arrange(app) {
       await previewFile(app);
       await app.runControl('setFault', 'database-write');
-      await app.tap('Import');
+      await app.tapControl('Import');
       await app.waitForText(/^The data could not be saved/);
     },
   },

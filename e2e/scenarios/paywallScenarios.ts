@@ -13,7 +13,7 @@ async function openPaywall(app) {
 async function buyPlan(app, billingMode, expectedMessage) {
   await openPaywall(app);
   await app.runControl('setBillingMode', billingMode);
-  await app.tap(BUY);
+  await app.tapControl(BUY);
   await app.waitForText(expectedMessage);
 }
 
@@ -24,7 +24,7 @@ export const paywallScenarios: Scenario[] = [
     isMain: true,
     async arrange(app) {
       await app.seedData('first-week');
-      await app.tap('Custom, needs Pro', 'radio');
+      await app.tapControl('Custom, needs Pro', 'radio');
       await app.waitForText(BUY);
     },
   },
@@ -33,9 +33,9 @@ export const paywallScenarios: Scenario[] = [
     isPaused: true,
     async arrange(app) {
       await app.runControl('setBillingMode', 'slow');
-      await app.tap('Settings', 'tab');
+      await app.tapControl('Settings', 'tab');
       await app.pauseClock();
-      await app.tap(/^Storey Pro/);
+      await app.tapControl(/^Storey Pro/);
       await app.waitForText('Getting prices from the store…');
       await waitForStableLayout(app.page);
       // Layout events arrive on timers. The slow store takes longer than this.
@@ -50,7 +50,7 @@ export const paywallScenarios: Scenario[] = [
       await app.runControl('setBillingMode', 'slow');
       await waitForStableLayout(app.page);
       await app.pauseClock();
-      await app.tap(BUY);
+      await app.tapControl(BUY);
       await expect(app.getControl(BUY)).toBeDisabled();
     },
   },
@@ -70,7 +70,7 @@ export const paywallScenarios: Scenario[] = [
     name: 'paywall_nothing-to-restore',
     async arrange(app) {
       await openPaywall(app);
-      await app.tap('Restore');
+      await app.tapControl('Restore');
       await app.waitForText(/no subscription to restore/);
     },
   },

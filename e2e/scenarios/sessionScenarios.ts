@@ -17,9 +17,9 @@ async function runMostOfSession(app) {
 
 async function startCustomSession(app, minutes) {
   await app.seedData('first-week', { isPro: true });
-  await app.tap('Custom', 'radio');
+  await app.tapControl('Custom', 'radio');
   await app.getControl('Minutes', 'textbox').fill(String(minutes));
-  await app.tap('Set length');
+  await app.tapControl('Set length');
   await app.startSession();
   await app.lockScreen(minutes * 20);
 }
@@ -54,7 +54,7 @@ export const sessionScenarios: Scenario[] = [
     isMain: true,
     async arrange(app) {
       await runMostOfSession(app);
-      await app.tap(/ percent, /);
+      await app.tapControl(/ percent, /);
       await app.waitForText(/ left$/);
     },
   },
@@ -65,7 +65,7 @@ export const sessionScenarios: Scenario[] = [
     isMain: true,
     async arrange(app) {
       await runMostOfSession(app);
-      await app.tap('Give up');
+      await app.tapControl('Give up');
       await app.waitForText('Give up this session?');
     },
   },

@@ -4,13 +4,13 @@ import type { Scenario } from './Scenario';
 
 async function openSettings(app, options = {}) {
   await app.seedData('first-week', options);
-  await app.tap('Settings', 'tab');
+  await app.tapControl('Settings', 'tab');
   await app.waitForText('Offer breaks');
 }
 
 async function tapRow(app, name, expectedText) {
   await openSettings(app);
-  await app.tap(name);
+  await app.tapControl(name);
   await app.waitForText(expectedText);
 }
 
@@ -20,7 +20,7 @@ export const settingsScenarios: Scenario[] = [
     name: 'settings_pro',
     async arrange(app) {
       await openSettings(app, { isPro: true });
-      await app.tap('Sound at the end', 'switch');
+      await app.tapControl('Sound at the end', 'switch');
     },
   },
   {
@@ -46,7 +46,7 @@ export const settingsScenarios: Scenario[] = [
     async arrange(app) {
       await openSettings(app);
       await app.pauseClock();
-      await app.tap('Export data');
+      await app.tapControl('Export data');
       await expect(app.getControl('Export data')).toBeDisabled();
     },
   },
@@ -73,7 +73,7 @@ export const settingsScenarios: Scenario[] = [
     name: 'settings_delete-final-step',
     async arrange(app) {
       await tapRow(app, 'Delete all data', 'Delete all data?');
-      await app.tap('Continue');
+      await app.tapControl('Continue');
       await app.waitForText('This cannot be undone');
     },
   },
@@ -86,8 +86,8 @@ export const settingsScenarios: Scenario[] = [
     name: 'materials_pro',
     async arrange(app) {
       await openSettings(app, { isPro: true });
-      await app.tap(/^Materials/);
-      await app.tap('Marble', 'radio');
+      await app.tapControl(/^Materials/);
+      await app.tapControl('Marble', 'radio');
     },
   },
 ];

@@ -6,9 +6,9 @@ const PRO = { isPro: true };
 
 async function openShare(app, data, options = {}) {
   await app.seedData(data, options);
-  await app.tap('City', 'tab');
+  await app.tapControl('City', 'tab');
   await app.waitForText(/ h in .+ months?$/);
-  await app.tap('Share');
+  await app.tapControl('Share');
   await app.waitForText('STOREY');
 }
 
@@ -18,7 +18,7 @@ export const shareScenarios: Scenario[] = [
     name: 'share_1-month',
     async arrange(app) {
       await openShare(app, 'five-months');
-      await app.tap('This month', 'radio');
+      await app.tapControl('This month', 'radio');
     },
   },
   { name: 'share_3-months', isMain: true, arrange: (app) => openShare(app, 'five-months') },
@@ -37,7 +37,7 @@ export const shareScenarios: Scenario[] = [
       await openShare(app, 'five-months');
       await waitForStableLayout(app.page);
       await app.pauseClock();
-      await app.tap('Export');
+      await app.tapControl('Export');
       await app.waitForText('Creating the image…');
     },
   },
@@ -46,7 +46,7 @@ export const shareScenarios: Scenario[] = [
     async arrange(app) {
       await openShare(app, 'five-months');
       await app.runControl('setFault', 'image-capture');
-      await app.tap('Export');
+      await app.tapControl('Export');
       await app.waitForText(/^The image could not be exported/);
     },
   },

@@ -3,7 +3,7 @@ import type { Scenario } from './Scenario';
 
 async function openSubjects(app, data, options = {}) {
   await app.seedData(data, options);
-  await app.tap('Manage subjects');
+  await app.tapControl('Manage subjects');
   await app.waitForText('Add a subject');
 }
 
@@ -15,7 +15,7 @@ async function editFirstSubject(app, data) {
 
 async function typeNewSubject(app, name) {
   await openSubjects(app, createMonthData(4, { subjectCount: 2 }));
-  await app.tap('Add a subject');
+  await app.tapControl('Add a subject');
   await app.getControl('Name', 'textbox').fill(name);
 }
 
@@ -54,7 +54,7 @@ export const subjectScenarios: Scenario[] = [
       await app.page.mouse.move(x + 20, y + 20, { steps: 10 });
     },
   },
-  { name: 'subject-editor_new', arrange: (app) => app.tap('Add a subject') },
+  { name: 'subject-editor_new', arrange: (app) => app.tapControl('Add a subject') },
   {
     name: 'subject-editor_edit',
     isMain: true,
@@ -64,7 +64,7 @@ export const subjectScenarios: Scenario[] = [
     name: 'subject-editor_empty-name',
     async arrange(app) {
       await typeNewSubject(app, '');
-      await app.tap('Save');
+      await app.tapControl('Save');
       await app.waitForText('Give the subject a name.');
     },
   },
@@ -77,7 +77,7 @@ export const subjectScenarios: Scenario[] = [
     name: 'subject-editor_discard',
     async arrange(app) {
       await typeNewSubject(app, 'Spanish');
-      await app.tap('Close');
+      await app.tapControl('Close');
       await app.waitForText('Discard your changes?');
     },
   },
@@ -85,7 +85,7 @@ export const subjectScenarios: Scenario[] = [
     name: 'subject-editor_delete',
     async arrange(app) {
       await editFirstSubject(app, createMonthData(0));
-      await app.tap('Delete');
+      await app.tapControl('Delete');
       await app.waitForText('Delete subject');
     },
   },

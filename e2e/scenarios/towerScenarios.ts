@@ -20,7 +20,7 @@ async function offerBreak(app) {
 
 async function openCustomLength(app) {
   await app.seedData('first-week', { isPro: true });
-  await app.tap('Custom', 'radio');
+  await app.tapControl('Custom', 'radio');
 }
 
 export const towerScenarios: Scenario[] = [
@@ -99,7 +99,7 @@ export const towerScenarios: Scenario[] = [
     name: 'tower_break-countdown',
     async arrange(app) {
       await offerBreak(app);
-      await app.tap('Take a break');
+      await app.tapControl('Take a break');
       await app.waitForText('Skip');
     },
   },
@@ -108,7 +108,7 @@ export const towerScenarios: Scenario[] = [
     async arrange(app) {
       await app.seedData('first-week');
       await app.runControl('setFault', 'database-write');
-      await app.tap('Start');
+      await app.tapControl('Start');
       await app.waitForText(/^The session could not start/);
     },
   },
@@ -117,7 +117,7 @@ export const towerScenarios: Scenario[] = [
     async arrange(app) {
       await openCustomLength(app);
       await app.getControl('Minutes', 'textbox').fill('37');
-      await app.tap('Set length');
+      await app.tapControl('Set length');
     },
   },
   { name: 'custom-length_open', isMain: true, arrange: openCustomLength },

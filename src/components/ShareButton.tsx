@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import type { ShareRange } from '@/domain/shareImage';
 import { strings } from '@/i18n/strings';
 
 import { IconButton } from './IconButton';
-
-export type ShareRange = 'month' | 'all';
 
 /** Opens Share with `range` preselected. */
 export function ShareButton({ range }: { range: ShareRange }): ReactElement {

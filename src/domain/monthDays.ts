@@ -1,5 +1,6 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
+import { clamp } from './clamp';
 import { getDayStart, type MonthKey } from './monthKey';
 import type { FinishedSession } from './session';
 
@@ -23,7 +24,7 @@ export function groupSessionsByDay(monthKey: MonthKey, sessions: FinishedSession
   });
 
   for (const session of sessions) {
-    const clampedMs = Math.min(Math.max(session.startedAt, monthStartMs), lastDayStartMs);
+    const clampedMs = clamp(session.startedAt, monthStartMs, lastDayStartMs);
     const day = days[new Date(clampedMs).getDate() - 1];
     if (!day) continue;
     day.sessions.push(session);

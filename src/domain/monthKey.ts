@@ -1,5 +1,3 @@
-import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 
 /** `YYYY-MM`: Gregorian, with ASCII digits in every locale. String order is chronological order. */
@@ -19,17 +17,18 @@ export function getDayStart(monthKey: MonthKey, dayOfMonth = 1): Date {
   return new Date(Number(monthKey.slice(0, 4)), Number(monthKey.slice(5)) - 1, dayOfMonth);
 }
 
-export function shiftMonthKey(monthKey: MonthKey, monthCount: number): MonthKey {
-  return getMonthKey(addMonths(getDayStart(monthKey), monthCount));
+/** Counts months from year 0, which needs no time zone. */
+function getMonthIndex(monthKey: MonthKey): number {
+  return Number(monthKey.slice(0, 4)) * 12 + Number(monthKey.slice(5)) - 1;
 }
 
-function getMonthDistance(from: MonthKey, to: MonthKey): number {
-  return differenceInCalendarMonths(getDayStart(to), getDayStart(from));
+export function shiftMonthKey(monthKey: MonthKey, monthCount: number): MonthKey {
+  const index = getMonthIndex(monthKey) + monthCount;
+  return `${Math.floor(index / 12)}-${String((index % 12) + 1).padStart(2, '0')}`;
 }
 
 /** Returns every month from `first` to `last`, inclusive. */
 export function listMonthKeys(first: MonthKey, last: MonthKey): MonthKey[] {
-  return Array.from({ length: getMonthDistance(first, last) + 1 }, (_, index) =>
-    shiftMonthKey(first, index),
-  );
+  const length = getMonthIndex(last) - getMonthIndex(first) + 1;
+  return Array.from({ length }, (_, index) => shiftMonthKey(first, index));
 }

@@ -1,10 +1,11 @@
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 
 import type { BackgroundEvent } from './backgroundEvent';
+import { clamp } from './clamp';
 import type { FailReason, Session, SessionOutcome } from './session';
 import { getClockSetbackMs, SECOND_MS, type ClockSample } from './time';
 
-const GRACE_PERIOD_MS = 20 * SECOND_MS;
+export const GRACE_PERIOD_MS = 20 * SECOND_MS;
 
 /** JavaScript and native code timestamp one transition to the background at most this far apart. */
 const TRANSITION_TOLERANCE_MS = 2 * SECOND_MS;
@@ -87,7 +88,7 @@ export function resolveSession(
   const abandonSession = (failReason: FailReason): SessionOutcome => ({
     status: 'abandoned',
     failReason,
-    endedAt: Math.min(Math.max(nowMs, session.startedAt), session.endsAt),
+    endedAt: clamp(nowMs, session.startedAt, session.endsAt),
   });
 
   if (nowMs >= session.endsAt && isEndEarned(session, leftAt, trigger)) {

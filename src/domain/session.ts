@@ -1,3 +1,4 @@
+import { clamp } from './clamp';
 import type { Material } from './material';
 import type { MonthKey } from './monthKey';
 
@@ -37,7 +38,7 @@ export interface FinishedSession {
 }
 
 export function getRemainingMs(session: Session, nowMs: number): number {
-  return Math.min(Math.max(session.endsAt - nowMs, 0), session.endsAt - session.startedAt);
+  return clamp(session.endsAt - nowMs, 0, session.endsAt - session.startedAt);
 }
 
 /** Returns elapsed time over planned time, from 0 to 1. */

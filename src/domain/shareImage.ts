@@ -1,3 +1,5 @@
+export type ShareRange = 'month' | 'all';
+
 export interface PixelSize {
   width: number;
   height: number;

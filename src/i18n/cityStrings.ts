@@ -1,6 +1,4 @@
 import type { MonthTotals, Totals } from '@/domain/city';
-import type { MonthKey } from '@/domain/monthKey';
-import type { PixelSize } from '@/domain/shareImage';
 
 import {
   formatCount,
@@ -9,7 +7,6 @@ import {
   formatHours,
   formatMonthAndYear,
   formatNumber,
-  formatShortMonthAndYear,
   formatTime,
 } from './format';
 
@@ -43,27 +40,4 @@ export const cityStrings = {
   emptyDay: 'No sessions on this day.',
   block: 'Block',
   gap: 'Gap',
-};
-
-export const shareStrings = {
-  title: 'Share',
-  range: 'Months to include',
-  thisMonth: 'This month',
-  allMonths: 'All months',
-  period: (first: MonthKey, last: MonthKey): string =>
-    first === last
-      ? formatMonthAndYear(first)
-      : `${formatShortMonthAndYear(first)} – ${formatShortMonthAndYear(last)}`,
-  tagline: 'of focused study',
-  emptyTagline: 'A city starts with one block.',
-  otherSubjects: 'Other',
-  wordmark: 'Storey',
-  spokenPreview: (period: string, hours: string, legend: string[]): string =>
-    [`Preview: ${period}`, hours, ...legend].join(', '),
-  export: 'Export',
-  exporting: 'Creating the image…',
-  exportFailed:
-    'The image could not be exported. Check that your phone has free space, then try again.',
-  size: ({ width, height }: PixelSize): string => `${width} × ${height}`,
-  withPro: (size: string): string => `${size} with Pro`,
 };

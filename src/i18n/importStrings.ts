@@ -3,7 +3,7 @@ import {
   type ImportError,
   type RecordProblem,
 } from '@/domain/transfer/importError';
-import type { DataSummary } from '@/domain/transfer/planImport';
+import type { DataSummary } from '@/domain/transfer/summarizeData';
 
 import { formatCount, formatNumber } from './format';
 
@@ -43,7 +43,7 @@ function describeProblem(problem: RecordProblem): string {
 function describeError(error: ImportError): string {
   switch (error.kind) {
     case 'too_large':
-      return `The file is larger than ${MAX_IMPORT_MEGABYTES} MB, the most that Storey imports.`;
+      return `The file is larger than ${formatNumber(MAX_IMPORT_MEGABYTES)} MB, the most that Storey imports.`;
     case 'unreadable':
       return 'The file could not be read. Save it to this phone and choose it again.';
     case 'empty':
@@ -62,8 +62,6 @@ function describeError(error: ImportError): string {
       return `The file has no list of ${error.list}. Export it again on your other phone.`;
     case 'invalid_record':
       return `${error.list === 'subjects' ? 'Subject' : 'Session'} ${formatNumber(error.index + 1)} in the file ${describeProblem(error.problem)}.`;
-    case 'write_failed':
-      return 'The data could not be saved. Check that your phone has free space, then try again.';
   }
 }
 
@@ -92,6 +90,7 @@ export const importStrings = {
   importing: 'Importing…',
   doneTitle: 'Your city has arrived',
   doneBody: (additions: DataSummary): string => `Added ${listAdditions(additions)}.`,
+  writeFailed: 'The data could not be saved. Check that your phone has free space, then try again.',
   errorTitle: 'Nothing was imported',
   describeError,
 };

@@ -40,7 +40,6 @@ export const paywallStrings = {
   terms: 'Terms',
   privacy: 'Privacy',
   loading: 'Getting prices from the store…',
-  unavailable: 'Store unavailable, try again',
   unavailableBody: 'Your timer works without it.',
   results: {
     purchased: 'Welcome to Storey Pro. Everything is unlocked.',

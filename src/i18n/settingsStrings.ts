@@ -1,4 +1,3 @@
-import type { Material } from '@/domain/material';
 import type { Appearance } from '@/domain/settings';
 
 export const settingsStrings = {
@@ -41,18 +40,4 @@ export const settingsStrings = {
   rateRequested: 'Thank you. If no prompt appears, you can rate Storey on its store page.',
   rateUnavailable: 'Rating is not available in this build.',
   version: (version: string): string => `Storey ${version}`,
-};
-
-export const materialStrings = {
-  title: 'Materials',
-  note: 'For new blocks. Built blocks keep theirs.',
-  unlock: 'Unlock with Pro',
-  names: {
-    plain: 'Plain',
-    marble: 'Marble',
-    granite: 'Granite',
-    bronze: 'Bronze',
-    glass: 'Glass',
-    obsidian: 'Obsidian',
-  } satisfies Record<Material, string>,
 };

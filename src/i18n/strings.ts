@@ -1,12 +1,16 @@
-import { cityStrings, shareStrings } from './cityStrings';
+import { breakStrings } from './breakStrings';
+import { cityStrings } from './cityStrings';
 import { importStrings } from './importStrings';
 import { legalStrings } from './legalStrings';
+import { materialStrings } from './materialStrings';
 import { paywallStrings } from './paywallStrings';
-import { materialStrings, settingsStrings } from './settingsStrings';
-import { breakStrings, sessionStrings, towerStrings } from './studyStrings';
+import { sessionStrings } from './sessionStrings';
+import { settingsStrings } from './settingsStrings';
+import { shareStrings } from './shareStrings';
 import { subjectStrings } from './subjectStrings';
+import { towerStrings } from './towerStrings';
 
-/** Every text that the user sees, in British English. */
+/** Every on-screen text, in British English. */
 export const strings = {
   common: {
     back: 'Back',

@@ -28,11 +28,11 @@ export const subjectStrings = {
     `${formatNumber(length)}/${formatNumber(MAX_NAME_LENGTH)}`,
   nameErrors: {
     empty: 'Give the subject a name.',
-    too_long: `Use ${MAX_NAME_LENGTH} characters or fewer.`,
+    too_long: `Use ${formatNumber(MAX_NAME_LENGTH)} characters or fewer.`,
     duplicate: 'You already have a subject with this name.',
   } satisfies Record<SubjectNameError, string>,
-  colour: 'Colour',
-  colourNames: {
+  color: 'Colour',
+  colorNames: {
     blue: 'Blue',
     sky: 'Sky',
     teal: 'Teal',
@@ -49,6 +49,7 @@ export const subjectStrings = {
   save: 'Save',
   archive: 'Archive',
   archiveNote: 'A subject with sessions can be archived, but not deleted. Its blocks stay.',
+  saveFirstNote: 'Save your changes before archiving.',
   delete: 'Delete',
   deleteTitle: (name: string): string => `Delete “${name}”?`,
   deleteBody: 'It has no sessions, so your towers stay as they are.',

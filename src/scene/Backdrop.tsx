@@ -5,16 +5,17 @@ import { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { mixColors } from '@/components/colorMath';
 import { fixedColors, type SceneColors } from '@/components/theme';
 import { useTheme } from '@/components/themeContext';
+import { clamp } from '@/domain/clamp';
 import { createRandom } from '@/domain/createRandom';
 
 import { createDrawing, type PaintedPath } from './drawing';
 import { Glow } from './Glow';
 import { Paths } from './Paths';
 import { Picture } from './Picture';
-import { clamp, getCenteredBox } from './prism';
+import { getCenteredBox } from './prism';
 
 const SKY_MIDDLE_OFFSET = 0.55;
-const HEADER_HEIGHT = 156;
+const STARLESS_AREA_HEIGHT = 156;
 const AREA_PER_STAR = 2400;
 
 interface BackdropProps {
@@ -39,7 +40,7 @@ function getStarPaths(width: number, skyHeight: number): PaintedPath[] {
     const [x, y] = [random() * width, random() * skyHeight];
     const isBright = random() < 0.18;
     // Headers sit in the upper left, where a star would read as punctuation.
-    if (x < width * 0.75 && y < HEADER_HEIGHT) continue;
+    if (x < width * 0.75 && y < STARLESS_AREA_HEIGHT) continue;
     const paint = isBright
       ? { opacity: 0.6, strokeWidth: 1.6 }
       : { opacity: 0.26, strokeWidth: 1.2 };

@@ -9,7 +9,7 @@ import {
   getTowerMinutes,
   stackBlocks,
   type Block,
-  type Storey,
+  type TowerSegment,
 } from './blockStack';
 import { getTowerPaths } from './drawTower';
 import { EdgeFade } from './EdgeFade';
@@ -29,12 +29,12 @@ const BOTTOM_FADE_HEIGHT = 40;
 
 interface TowerTileProps {
   base: Footprint;
-  storeys: Storey[];
+  segments: TowerSegment[];
   index: number;
   contentHeight: number;
 }
 
-function TowerTile({ base, storeys, index, contentHeight }: TowerTileProps): ReactElement {
+function TowerTile({ base, segments, index, contentHeight }: TowerTileProps): ReactElement {
   const { scene } = useTheme();
   const width = base.halfWidth * PLINTH_SHADOW_RATIO;
   const y = index * TILE_HEIGHT;
@@ -48,7 +48,7 @@ function TowerTile({ base, storeys, index, contentHeight }: TowerTileProps): Rea
     <View style={styles.tile}>
       <Picture box={box}>
         {visibleSpan.bottom < 0 && <Plinth base={base} />}
-        <Paths paths={getTowerPaths(base, storeys, scene, visibleSpan)} />
+        <Paths paths={getTowerPaths(base, segments, scene, visibleSpan)} />
       </Picture>
     </View>
   );
@@ -57,47 +57,47 @@ function TowerTile({ base, storeys, index, contentHeight }: TowerTileProps): Rea
 interface TowerSceneProps {
   blocks: Block[];
   /** The free area between the header and the controls, in the parent's coordinates. */
-  stage: Box;
+  viewport: Box;
 }
 
-/** A month's tower in its landscape, from the top of the parent to the bottom of the stage. */
-export function TowerScene({ blocks, stage }: TowerSceneProps): ReactElement {
+/** A month's tower in its landscape, from the top of the parent to the bottom of the viewport. */
+export function TowerScene({ blocks, viewport }: TowerSceneProps): ReactElement {
   const { scene, colors } = useTheme();
-  const layout = getTowerLayout(getTowerMinutes(blocks), stage.height);
+  const layout = getTowerLayout(getTowerMinutes(blocks), viewport.height);
   const { halfWidth, contentHeight } = layout;
-  const storeys = stackBlocks(blocks, layout.scale);
+  const segments = stackBlocks(blocks, layout.scale);
   const base = { x: 0, y: layout.baseY, halfWidth };
-  const height = stage.y + stage.height;
-  const horizonY = stage.y + layout.horizonY;
+  const height = viewport.y + viewport.height;
+  const horizonY = viewport.y + layout.horizonY;
   const tileIndexes = Array.from({ length: Math.ceil(contentHeight / TILE_HEIGHT) }, (_, i) => i);
 
   const glowColor = blocks.findLast((block) => block.status === 'completed')?.colorHex;
-  const roofY = stage.y + base.y - getStackHeight(storeys);
-  const glowBox = getCenteredBox(stage.width / 2, roofY + 24, halfWidth * 4.6);
+  const roofY = viewport.y + base.y - getStackHeight(segments);
+  const glowBox = getCenteredBox(viewport.width / 2, roofY + 24, halfWidth * 4.6);
 
   return (
-    <View aria-hidden style={getBoxStyle({ x: 0, y: 0, width: stage.width, height })}>
-      <Backdrop width={stage.width} height={height} horizonY={horizonY} />
+    <View aria-hidden style={getBoxStyle({ x: 0, y: 0, width: viewport.width, height })}>
+      <Backdrop width={viewport.width} height={height} horizonY={horizonY} />
       {glowColor && !layout.isScrollable && (
         <Picture box={glowBox} style={getBoxStyle(glowBox)}>
           <Glow box={glowBox} color={glowColor} opacity={0.24} />
         </Picture>
       )}
-      <View style={getBoxStyle(stage)}>
+      <View style={getBoxStyle(viewport)}>
         <FlatList
           // A new block remounts the list, so that it opens at the top again.
           key={blocks.at(-1)?.id}
           data={tileIndexes}
           keyExtractor={String}
           renderItem={({ item }) => (
-            <TowerTile base={base} storeys={storeys} index={item} contentHeight={contentHeight} />
+            <TowerTile base={base} segments={segments} index={item} contentHeight={contentHeight} />
           )}
           getItemLayout={(_, index) => ({
             index,
             length: TILE_HEIGHT,
             offset: index * TILE_HEIGHT,
           })}
-          initialNumToRender={Math.ceil(stage.height / TILE_HEIGHT)}
+          initialNumToRender={Math.ceil(viewport.height / TILE_HEIGHT)}
           windowSize={3}
           scrollEnabled={layout.isScrollable}
           showsVerticalScrollIndicator={false}
@@ -106,14 +106,14 @@ export function TowerScene({ blocks, stage }: TowerSceneProps): ReactElement {
           <>
             <EdgeFade
               edge="top"
-              color={getSkyColor(scene, stage.y, horizonY)}
-              innerColor={getSkyColor(scene, stage.y + TOWER_TOP_MARGIN, horizonY)}
+              color={getSkyColor(scene, viewport.y, horizonY)}
+              innerColor={getSkyColor(scene, viewport.y + TOWER_TOP_MARGIN, horizonY)}
               style={{ alignSelf: 'center', width: 2 * halfWidth + 4, height: TOWER_TOP_MARGIN }}
             />
             <EdgeFade
               edge="bottom"
               color={colors.background}
-              style={{ width: stage.width, height: BOTTOM_FADE_HEIGHT, bottom: -1 }}
+              style={{ width: viewport.width, height: BOTTOM_FADE_HEIGHT, bottom: -1 }}
             />
           </>
         )}

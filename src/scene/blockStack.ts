@@ -26,7 +26,7 @@ export interface Band extends Span {
   colorHex: string | null;
 }
 
-export type Storey = StackedBlock | Band;
+export type TowerSegment = StackedBlock | Band;
 
 export function getBlockMinutes(block: Block): number {
   const minutes = block.plannedSeconds / MINUTE_SECONDS;
@@ -42,27 +42,27 @@ export function estimateTowerMinutes(totals: Totals): number {
   return totals.completedSeconds / MINUTE_SECONDS + totals.gapCount * MAX_GAP_MINUTES;
 }
 
-export function getStackHeight(storeys: Storey[]): number {
-  return storeys.at(-1)?.top ?? 0;
+export function getStackHeight(segments: TowerSegment[]): number {
+  return segments.at(-1)?.top ?? 0;
 }
 
 /**
  * Stacks blocks at `scale` points a minute. Each run of thin blocks becomes one band per colour, so
  * that the colours keep their share of the height and roughly their order.
  */
-export function stackBlocks(blocks: Block[], scale: number): Storey[] {
-  const storeys: Storey[] = [];
+export function stackBlocks(blocks: Block[], scale: number): TowerSegment[] {
+  const segments: TowerSegment[] = [];
   const thinHeights = new Map<string | null, number>();
   let thinTotalHeight = 0;
 
   function getNextSpan(height: number): Span {
-    const bottom = getStackHeight(storeys);
+    const bottom = getStackHeight(segments);
     return { bottom, top: bottom + height };
   }
 
   function flushBands(): void {
     thinHeights.forEach((height, colorHex) => {
-      storeys.push({ kind: 'band', colorHex, ...getNextSpan(height) });
+      segments.push({ kind: 'band', colorHex, ...getNextSpan(height) });
     });
     thinHeights.clear();
     thinTotalHeight = 0;
@@ -72,7 +72,7 @@ export function stackBlocks(blocks: Block[], scale: number): Storey[] {
     const height = getBlockMinutes(block) * scale;
     if (height >= MIN_BLOCK_HEIGHT) {
       flushBands();
-      storeys.push({ kind: 'block', block, ...getNextSpan(height) });
+      segments.push({ kind: 'block', block, ...getNextSpan(height) });
     } else {
       const colorHex = block.status === 'completed' ? block.colorHex : null;
       // Inserting the colour anew keeps the latest block's colour on top.
@@ -84,5 +84,5 @@ export function stackBlocks(blocks: Block[], scale: number): Storey[] {
     }
   }
   flushBands();
-  return storeys;
+  return segments;
 }

@@ -160,8 +160,8 @@ const ROW_PAINTERS: Record<Material, (facadeRow: FacadeRow) => void> = {
 };
 
 /** Draws a block's windows and texture. They are seeded by its id, so they never change. */
-export function drawFacade(drawing: Drawing, base: Footprint, storey: StackedBlock): void {
-  const { block, bottom, top } = storey;
+export function drawFacade(drawing: Drawing, base: Footprint, segment: StackedBlock): void {
+  const { block, bottom, top } = segment;
   const rowCount = Math.max(Math.round(getBlockMinutes(block) / MINUTES_PER_WINDOW_ROW), 1);
   const rowHeight = (top - bottom) / rowCount;
   const random = createRandom(block.id);

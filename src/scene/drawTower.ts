@@ -1,6 +1,6 @@
 import type { SceneColors } from '@/components/theme';
 
-import type { StackedBlock, Storey } from './blockStack';
+import type { StackedBlock, TowerSegment } from './blockStack';
 import { drawFacade, getInnerSpan } from './drawFacade';
 import { createDrawing, Z_INDEX, type Drawing, type PaintedPath } from './drawing';
 import { getFlatColors, getMaterialColors, type FaceColors } from './materialColors';
@@ -38,15 +38,15 @@ export function drawRoof(
 function drawBlock(
   drawing: Drawing,
   base: Footprint,
-  storey: StackedBlock,
+  segment: StackedBlock,
   hasRoof: boolean,
 ): void {
-  const { material, colorHex } = storey.block;
+  const { material, colorHex } = segment.block;
   const colors = getMaterialColors(material, colorHex);
   const { opacity } = colors;
-  const height = storey.top - storey.bottom;
-  const leftPath = getFacePath(base, LEFT, storey);
-  const rightPath = getFacePath(base, RIGHT, storey);
+  const height = segment.top - segment.bottom;
+  const leftPath = getFacePath(base, LEFT, segment);
+  const rightPath = getFacePath(base, RIGHT, segment);
 
   drawing.addShape({ zIndex: Z_INDEX.face, color: colors.left, opacity }, leftPath);
   drawing.addShape({ zIndex: Z_INDEX.face, color: colors.right, opacity }, rightPath);
@@ -56,18 +56,18 @@ function drawBlock(
     rightPath,
   );
 
-  const seam = { bottom: storey.top - Math.min(height * 0.12, MAX_SEAM_HEIGHT), top: storey.top };
+  const seam = { bottom: segment.top - Math.min(height * 0.12, MAX_SEAM_HEIGHT), top: segment.top };
   const seamPaint = { zIndex: Z_INDEX.edge, color: colors.rim, opacity: 0.55 };
   drawing.addShape(seamPaint, getBothFacesPath(base, seam));
 
   if (height >= MIN_FACADE_HEIGHT && base.halfWidth >= MIN_FACADE_HALF_WIDTH) {
-    drawFacade(drawing, base, storey);
+    drawFacade(drawing, base, segment);
   } else if (material !== 'plain' && material !== 'glass') {
     // Without windows, a stripe shows the subject's colour.
-    const stripePath = getBothFacesPath(base, getInnerSpan(storey, 0.5));
+    const stripePath = getBothFacesPath(base, getInnerSpan(segment, 0.5));
     drawing.addShape({ zIndex: Z_INDEX.window, color: colorHex }, stripePath);
   }
-  if (hasRoof) drawRoof(drawing, base, storey.top, colors.top, opacity);
+  if (hasRoof) drawRoof(drawing, base, segment.top, colors.top, opacity);
 }
 
 function drawGap(
@@ -85,49 +85,49 @@ function drawGap(
   );
 }
 
-function isSolid(storey: Storey): boolean {
-  return storey.kind === 'band' ? storey.colorHex !== null : storey.block.status === 'completed';
+function isSolid(segment: TowerSegment): boolean {
+  return segment.kind === 'band' ? segment.colorHex !== null : segment.block.status === 'completed';
 }
 
-/** Adds the storeys that overlap `visibleSpan` to `drawing`. */
-export function drawStoreys(
+/** Adds the segments that overlap `visibleSpan` to `drawing`. */
+export function drawSegments(
   drawing: Drawing,
   base: Footprint,
-  storeys: Storey[],
+  segments: TowerSegment[],
   colors: SceneColors,
   visibleSpan: Span = { bottom: -Infinity, top: Infinity },
 ): void {
   // Gaps above the top block are open to the sky, so its roof shows through them.
-  const roofIndex = storeys.findLastIndex(isSolid);
-  storeys.forEach((storey, index) => {
-    if (storey.top < visibleSpan.bottom || storey.bottom > visibleSpan.top) return;
+  const roofIndex = segments.findLastIndex(isSolid);
+  segments.forEach((segment, index) => {
+    if (segment.top < visibleSpan.bottom || segment.bottom > visibleSpan.top) return;
     const hasRoof = index === roofIndex;
-    if (storey.kind === 'band') {
-      const bandColors = storey.colorHex === null ? colors.stone : getFlatColors(storey.colorHex);
-      drawFaces(drawing, base, storey, bandColors);
-      if (hasRoof) drawRoof(drawing, base, storey.top, bandColors.top);
-    } else if (isSolid(storey)) {
-      drawBlock(drawing, base, storey, hasRoof);
+    if (segment.kind === 'band') {
+      const bandColors = segment.colorHex === null ? colors.stone : getFlatColors(segment.colorHex);
+      drawFaces(drawing, base, segment, bandColors);
+      if (hasRoof) drawRoof(drawing, base, segment.top, bandColors.top);
+    } else if (isSolid(segment)) {
+      drawBlock(drawing, base, segment, hasRoof);
     } else {
       if (index < roofIndex) {
         drawing.addShape(
           { zIndex: Z_INDEX.floor, color: colors.ground },
-          getRhombusPath(base, storey.bottom),
+          getRhombusPath(base, segment.bottom),
         );
       }
-      drawGap(drawing, base, storey, index === storeys.length - 1, colors);
+      drawGap(drawing, base, segment, index === segments.length - 1, colors);
     }
   });
 }
 
 export function getTowerPaths(
   base: Footprint,
-  storeys: Storey[],
+  segments: TowerSegment[],
   colors: SceneColors,
   visibleSpan?: Span,
 ): PaintedPath[] {
   const drawing = createDrawing();
-  drawStoreys(drawing, base, storeys, colors, visibleSpan);
+  drawSegments(drawing, base, segments, colors, visibleSpan);
   return drawing.getPaths();
 }
 

@@ -26,10 +26,6 @@ export const RIGHT = 1;
 export const SIDES = [LEFT, RIGHT] as const;
 export type Side = (typeof SIDES)[number];
 
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
-
 function roundCoordinate(value: number): number {
   return Math.round(value * 100) / 100;
 }

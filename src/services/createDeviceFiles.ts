@@ -14,7 +14,7 @@ function deleteExportDirectory(): void {
   }
 }
 
-/** The receiving app may read a file after the share sheet closes, so it stays until now. */
+/** The receiving app may read a file after the share sheet closes, so only the next export deletes it. */
 function prepareExportFile(fileName: string): File {
   deleteExportDirectory();
   const exportDirectory = getExportDirectory();

@@ -27,13 +27,13 @@ export function createImageCapture(): ImageCapture {
   return {
     capturePng: async (view, size) => {
       const viewRef = { current: view };
-      const location = await (Platform.OS === 'ios'
+      const capturePath = await (Platform.OS === 'ios'
         ? captureOnIos(viewRef)
         : captureOnAndroid(viewRef, size));
       return {
         // iOS returns a path and Android a URI. `releaseCapture` needs the original value.
-        uri: location.startsWith('file://') ? location : `file://${location}`,
-        release: () => releaseCapture(location),
+        uri: capturePath.startsWith('file://') ? capturePath : `file://${capturePath}`,
+        release: () => releaseCapture(capturePath),
       };
     },
   };

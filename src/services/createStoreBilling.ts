@@ -15,10 +15,10 @@ const STORE_TIMEOUT_MS = 15 * SECOND_MS;
 /** Not for a call that shows store UI: the user may take any time to answer it. */
 function applyTimeout<Result>(request: Promise<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => {
+    const timeoutId = setTimeout(() => {
       reject(new Error(`The store did not respond within ${STORE_TIMEOUT_MS} ms.`));
     }, STORE_TIMEOUT_MS);
-    request.finally(() => clearTimeout(timer)).then(resolve, reject);
+    request.finally(() => clearTimeout(timeoutId)).then(resolve, reject);
   });
 }
 

@@ -1,9 +1,9 @@
-/** Starts a side effect whose failure or delay must not affect the timer, such as a notification. */
-export function runInBackground(task: Promise<unknown>): void {
+/** For a side effect whose failure or delay must not affect the timer, such as a notification. */
+export function ignoreRejection(task: Promise<unknown>): void {
   task.catch(() => undefined);
 }
 
-/** Returns `fallback` if `operation` throws. For steps that the next tick repeats. */
+/** Returns `fallback` if `operation` throws. */
 export function runOrDefault<Result>(operation: () => Result, fallback: Result): Result {
   try {
     return operation();

@@ -3,7 +3,7 @@ import type { ResolveTrigger } from '@/domain/resolveSession';
 import { SECOND_MS } from '@/domain/time';
 import type { LifecycleState, Services, Unsubscribe } from '@/services/Services';
 
-import { runInBackground } from './bestEffort';
+import { ignoreRejection } from './bestEffort';
 import { createBreakActions, type BreakActions } from './createBreakActions';
 import { createDataActions, type DataActions } from './createDataActions';
 import { createProActions, type ProActions } from './createProActions';
@@ -17,7 +17,7 @@ export type Actions = BreakActions & DataActions & ProActions & SessionActions &
 export interface AppRuntime extends ActionContext {
   actions: Actions;
   /** Starts the tick and the device subscriptions, and returns the function that stops them. */
-  start: () => Unsubscribe;
+  startRuntime: () => Unsubscribe;
 }
 
 /** Migrates the database and settles an interrupted session. Throws if the database is unusable. */
@@ -65,7 +65,7 @@ export function createAppRuntime(services: Services): AppRuntime {
     if (isInForeground) actions.checkEntitlement();
   }
 
-  function start(): Unsubscribe {
+  function startRuntime(): Unsubscribe {
     const subscriptions = [
       lifecycle.subscribe(handleLifecycleChange),
       screenLock.subscribe(resolver.handleBackgroundEventSettled),
@@ -75,12 +75,12 @@ export function createAppRuntime(services: Services): AppRuntime {
     handleLifecycleChange(lifecycle.getState());
     scheduleTick();
     actions.checkEntitlement();
-    runInBackground(files.deleteExportedFiles());
+    ignoreRejection(files.deleteExportedFiles());
     return () => {
       clearTimeout(tickTimeoutId);
       subscriptions.forEach((unsubscribe) => unsubscribe());
     };
   }
 
-  return { services, stores, actions, start };
+  return { services, stores, actions, startRuntime };
 }

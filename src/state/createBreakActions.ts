@@ -1,7 +1,7 @@
 import { resolveBreak } from '@/domain/studyBreak';
 import { getClockSetbackMs, SECOND_MS } from '@/domain/time';
 
-import { runInBackground, tryOperation } from './bestEffort';
+import { ignoreRejection, tryOperation } from './bestEffort';
 import { saveSettings } from './dataWrites';
 import type { ActionContext } from './stores';
 
@@ -29,7 +29,7 @@ export function createBreakActions(context: ActionContext): BreakActions {
 
   function skipBreak(): void {
     clearBreak();
-    runInBackground(notifications.cancel('break-end'));
+    ignoreRejection(notifications.cancel('break-end'));
   }
 
   function startBreak({ sessionId, lengthSeconds }: BreakOffer): void {
@@ -40,7 +40,7 @@ export function createBreakActions(context: ActionContext): BreakActions {
       breakEndsAt,
       breakSeconds: lengthSeconds,
     });
-    runInBackground(notifications.schedule('break-end', breakEndsAt));
+    ignoreRejection(notifications.schedule('break-end', breakEndsAt));
   }
 
   function applyBreakResolution(endsAt: number, lengthSeconds: number): void {
@@ -51,7 +51,7 @@ export function createBreakActions(context: ActionContext): BreakActions {
       case 'running':
         if (resolution.endsAt === endsAt) break;
         saveSettings(context, { breakEndsAt: resolution.endsAt });
-        runInBackground(notifications.schedule('break-end', resolution.endsAt));
+        ignoreRejection(notifications.schedule('break-end', resolution.endsAt));
         break;
       case 'elapsed':
         // With the clock set back, the notification is still waiting for the old end.

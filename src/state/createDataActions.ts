@@ -12,10 +12,11 @@ import type { Preferences } from '@/domain/settings';
 import { serializeExportFile, type StudyData } from '@/domain/transfer/exportFile';
 import { MAX_IMPORT_BYTES } from '@/domain/transfer/importError';
 import { parseExportFile, type ParseResult } from '@/domain/transfer/parseExportFile';
-import { planImport, summarizeData, type DataSummary } from '@/domain/transfer/planImport';
+import { planImport } from '@/domain/transfer/planImport';
+import { summarizeData, type DataSummary } from '@/domain/transfer/summarizeData';
 import type { PickedFile } from '@/services/Services';
 
-import { runInBackground, tryOperation } from './bestEffort';
+import { ignoreRejection, tryOperation } from './bestEffort';
 import { publishDataChange, saveSettings } from './dataWrites';
 import type { ActionContext } from './stores';
 
@@ -78,9 +79,9 @@ export function createDataActions(context: ActionContext): DataActions {
     publishDataChange(context);
     // The rows are gone, so a failure of the clean-up must not be reported as a failed deletion.
     tryOperation(() => truncateWriteAheadLog(database));
-    runInBackground(notifications.cancel('session-end'));
-    runInBackground(notifications.cancel('break-end'));
-    runInBackground(files.deleteExportedFiles());
+    ignoreRejection(notifications.cancel('session-end'));
+    ignoreRejection(notifications.cancel('break-end'));
+    ignoreRejection(files.deleteExportedFiles());
   }
 
   return {

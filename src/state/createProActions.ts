@@ -7,7 +7,7 @@ import {
   type PurchaseResult,
 } from '@/domain/entitlement';
 
-import { runInBackground, tryOperation } from './bestEffort';
+import { ignoreRejection, tryOperation } from './bestEffort';
 import type { ActionContext } from './stores';
 
 export type RestoreResult = 'restored' | 'nothing_to_restore' | 'unavailable';
@@ -15,7 +15,7 @@ export type RestoreResult = 'restored' | 'nothing_to_restore' | 'unavailable';
 export interface ProActions {
   /** Asks the store and overwrites the cache. A failure leaves the cache as it is. */
   checkEntitlement: () => void;
-  purchasePlan: (plan: Plan) => Promise<PurchaseResult>;
+  purchasePlan: (plan: Plan) => Promise<PurchaseResult | 'unavailable'>;
   restorePurchases: () => Promise<RestoreResult>;
 }
 
@@ -38,15 +38,15 @@ export function createProActions({ services, stores }: ActionContext): ProAction
   function checkEntitlement(): void {
     latestRequestId += 1;
     const requestId = latestRequestId;
-    runInBackground(
+    ignoreRejection(
       billing.getEntitlement().then((entitlement) => {
         if (requestId === latestRequestId) storeEntitlement(entitlement);
       }),
     );
   }
 
-  async function purchasePlan(plan: Plan): Promise<PurchaseResult> {
-    const result = await billing.purchase(plan.productId).catch((): PurchaseResult => 'failed');
+  async function purchasePlan(plan: Plan): Promise<PurchaseResult | 'unavailable'> {
+    const result = await billing.purchase(plan.productId).catch(() => 'unavailable' as const);
     if (result === 'purchased') {
       // The offline grace covers the purchase until the check supplies its real expiry.
       storeEntitlement({ isPro: true, plan: plan.period, expiresAt: clock.getSample().wallMs });

@@ -9,7 +9,7 @@ import { getSelectedSubject } from '@/domain/subject';
 import { SECOND_MS } from '@/domain/time';
 import type { Lifecycle } from '@/services/Services';
 
-import { runInBackground } from './bestEffort';
+import { ignoreRejection } from './bestEffort';
 import { getIsPro } from './createProActions';
 import type { SessionResolver } from './createSessionResolver';
 import { publishSettings } from './dataWrites';
@@ -48,7 +48,7 @@ export function createSessionActions(
   function requestNotificationPermission(): Promise<void> {
     return new Promise((resolve) => {
       const timeoutId = setTimeout(resolve, PERMISSION_DIALOG_TIMEOUT_MS);
-      runInBackground(
+      ignoreRejection(
         notifications.requestPermission().finally(() => {
           clearTimeout(timeoutId);
           resolve();
@@ -87,7 +87,7 @@ export function createSessionActions(
       insertSessions(database, [session]);
       updateSettings(database, changes);
     });
-    runInBackground(notifications.cancel('break-end'));
+    ignoreRejection(notifications.cancel('break-end'));
     stores.clock.setState({ nowMs: session.startedAt });
     publishSettings(context, changes);
     resolver.trackSession(session);

@@ -4,6 +4,7 @@ import {
   updateLastBackgroundedAt,
 } from '@/data/sessionRepository';
 import type { BackgroundEvent } from '@/domain/backgroundEvent';
+import { getMonthKey } from '@/domain/monthKey';
 import {
   isEndWithinGracePeriod,
   resolveSession,
@@ -11,7 +12,7 @@ import {
 } from '@/domain/resolveSession';
 import type { Session, SessionOutcome } from '@/domain/session';
 
-import { runInBackground, runOrDefault, tryOperation } from './bestEffort';
+import { ignoreRejection, runOrDefault, tryOperation } from './bestEffort';
 import { publishDataChange, saveSettings } from './dataWrites';
 import type { ActionContext } from './stores';
 
@@ -47,8 +48,8 @@ export function createSessionResolver(context: ActionContext): SessionResolver {
     return event;
   }
 
-  /** An unsaved outcome keeps the record, so that the next launch reaches the same outcome. */
-  function releaseBackgroundEvent(event: BackgroundEvent | null): void {
+  /** An unsaved outcome keeps the record, from which the next launch can decide it again. */
+  function clearHandledBackgroundEvent(event: BackgroundEvent | null): void {
     const isUnsaved = stores.session.getState().phase.kind === 'unsaved';
     if (!event || !stores.clock.getState().isInForeground || isUnsaved) return;
     if (!tryOperation(() => screenLock.clearBackgroundEvent(event.backgroundedAt))) {
@@ -58,22 +59,22 @@ export function createSessionResolver(context: ActionContext): SessionResolver {
 
   function scheduleEndNotification(session: Session): void {
     isNotificationCancelled = false;
-    runInBackground(notifications.schedule('session-end', session.endsAt));
+    ignoreRejection(notifications.schedule('session-end', session.endsAt));
   }
 
   function cancelEndNotification(): void {
     isNotificationCancelled = true;
-    runInBackground(notifications.cancel('session-end'));
+    ignoreRejection(notifications.cancel('session-end'));
   }
 
-  function commitOutcome(session: Session, outcome: SessionOutcome, trigger: ResolveTrigger): void {
+  function commitOutcome(session: Session, outcome: SessionOutcome, isAnimated: boolean): void {
     if (!tryOperation(() => finishSession(database, session.id, outcome))) {
       stores.session.setState({ phase: { kind: 'unsaved', session, outcome } });
       return;
     }
     stores.session.setState({
-      phase: trigger === 'launch' ? { kind: 'idle' } : { kind: 'ended', session, outcome },
-      lastEnded: { session, outcome },
+      phase: isAnimated ? { kind: 'ended', session, outcome } : { kind: 'idle' },
+      lastEnded: { session, outcome, resolvedMonthKey: getMonthKey(clock.getSample().wallMs) },
     });
     publishDataChange(context);
   }
@@ -86,7 +87,7 @@ export function createSessionResolver(context: ActionContext): SessionResolver {
     // After a return or a launch, that notification has already sounded.
     const hasEndedOnScreen = isCompleted && trigger === 'tick';
     if (hasEndedOnScreen && stores.data.getState().settings.isEndSoundEnabled) {
-      runInBackground(notifications.playSound());
+      ignoreRejection(notifications.playSound());
     }
   }
 
@@ -125,7 +126,7 @@ export function createSessionResolver(context: ActionContext): SessionResolver {
     if (resolution.status === 'running') {
       continueSession(session, resolution.lastBackgroundedAt);
     } else {
-      commitOutcome(session, resolution, trigger);
+      commitOutcome(session, resolution, trigger !== 'launch');
       signalEnd(resolution, trigger);
     }
   }
@@ -133,6 +134,9 @@ export function createSessionResolver(context: ActionContext): SessionResolver {
   function resolveRunningSession(trigger: ResolveTrigger): void {
     const { phase } = stores.session.getState();
     if (phase.kind !== 'running' && trigger === 'tick') return;
+    // Leaving overwrites the native record, so this is the last chance to save the decided outcome.
+    if (phase.kind === 'unsaved' && trigger === 'background')
+      commitOutcome(phase.session, phase.outcome, true);
     const backgroundEvent = readBackgroundEvent();
     if (phase.kind === 'running') {
       applyResolution(phase.session, trigger, backgroundEvent);
@@ -140,7 +144,7 @@ export function createSessionResolver(context: ActionContext): SessionResolver {
       // Removes the delivered notification of a session that completed in the background.
       cancelEndNotification();
     }
-    releaseBackgroundEvent(backgroundEvent);
+    clearHandledBackgroundEvent(backgroundEvent);
   }
 
   return {
@@ -152,19 +156,19 @@ export function createSessionResolver(context: ActionContext): SessionResolver {
       stores.session.setState({ phase: { kind: 'running', session }, lastEnded: null });
       scheduleEndNotification(session);
       // A record that was kept for an unsaved outcome does not belong to this session.
-      releaseBackgroundEvent(readBackgroundEvent());
+      clearHandledBackgroundEvent(readBackgroundEvent());
     },
 
     recoverSession() {
       const session = selectRunningSession(database);
       const backgroundEvent = readBackgroundEvent();
       if (session) applyResolution(session, 'launch', backgroundEvent);
-      releaseBackgroundEvent(backgroundEvent);
+      clearHandledBackgroundEvent(backgroundEvent);
     },
 
     retryOutcomeWrite() {
       const { phase } = stores.session.getState();
-      if (phase.kind === 'unsaved') commitOutcome(phase.session, phase.outcome, 'tick');
+      if (phase.kind === 'unsaved') commitOutcome(phase.session, phase.outcome, true);
     },
 
     handleBackgroundEventSettled() {

@@ -1,13 +1,15 @@
 import { selectSettings, updateSettings } from '@/data/settingsRepository';
 import type { Settings } from '@/domain/settings';
 
+import { runOrDefault } from './bestEffort';
 import type { ActionContext } from './stores';
 
 /** Call after a committed write to subjects or finished sessions. */
 export function publishDataChange({ services, stores }: ActionContext): void {
-  stores.data.setState(({ dataVersion }) => ({
+  stores.data.setState(({ dataVersion, settings }) => ({
     dataVersion: dataVersion + 1,
-    settings: selectSettings(services.database),
+    // The write has committed, so a failed read must not report it as failed.
+    settings: runOrDefault(() => selectSettings(services.database), settings),
   }));
 }
 

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { selectEntitlement } from '@/data/entitlementRepository';
 import { selectSettings } from '@/data/settingsRepository';
 import type { Entitlement } from '@/domain/entitlement';
+import type { MonthKey } from '@/domain/monthKey';
 import type { Session, SessionOutcome } from '@/domain/session';
 import type { Settings } from '@/domain/settings';
 import type { Services } from '@/services/Services';
@@ -32,6 +33,8 @@ export type SessionPhase =
 export interface EndedSession {
   session: Session;
   outcome: SessionOutcome;
+  /** The current month when the outcome was saved. */
+  resolvedMonthKey: MonthKey;
 }
 
 export interface SessionState {

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { NotificationPermission } from '@/services/Services';
 
-import { runInBackground } from './bestEffort';
+import { ignoreRejection } from './bestEffort';
 import { useServices } from './runtimeContext';
 import { useIsInForeground, useSetting } from './storeHooks';
 
@@ -11,14 +11,15 @@ export function useAreNotificationsOff(): boolean {
   const { notifications } = useServices();
   const isInForeground = useIsInForeground();
   const hasAsked = useSetting('hasStartedSession');
-  const [areOff, setAreOff] = useState(false);
+  const [isPermissionDenied, setIsPermissionDenied] = useState(false);
 
   useEffect(() => {
     // After one refusal Android could still ask, but the app asks only on the first Start.
     const isOff = (permission: NotificationPermission): boolean =>
       permission === 'denied' || (hasAsked && permission === 'undetermined');
-    if (isInForeground) runInBackground(notifications.getPermission().then(isOff).then(setAreOff));
+    if (isInForeground)
+      ignoreRejection(notifications.getPermission().then(isOff).then(setIsPermissionDenied));
   }, [notifications, isInForeground, hasAsked]);
 
-  return areOff;
+  return isPermissionDenied;
 }

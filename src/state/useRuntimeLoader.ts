@@ -28,7 +28,7 @@ export function useRuntimeLoader(createServices: CreateServices): {
       .then((services) => {
         if (!isMounted) return;
         const runtime = createAppRuntime(services);
-        stopRuntime = runtime.start();
+        stopRuntime = runtime.startRuntime();
         setLaunchState({ kind: 'ready', runtime });
       })
       .catch((error: unknown) => {

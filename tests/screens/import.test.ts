@@ -159,6 +159,17 @@ describe('Import', () => {
     expect(getHeading('Nothing new to import')).toBeVisible();
   });
 
+  it('imports the same file on Try again after a failed write', async () => {
+    const device = await renderPreview();
+    device.database.failWrites();
+    await runStep('Import');
+    device.database.restoreWrites();
+
+    await runStep('Try again');
+
+    expect(getHeading('Your city has arrived')).toBeVisible();
+  });
+
   it('reports a write that fails part-way and stores nothing', async () => {
     const device = await renderPreview();
     device.database.failWrites({ ordinal: 2 });

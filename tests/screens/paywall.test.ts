@@ -210,3 +210,14 @@ describe('with Pro', () => {
     expect(screen.getByText(UNAVAILABLE)).toBeVisible();
   });
 });
+
+it.each([BUY, 'Restore'])('hides the prices when "%s" cannot reach the store', async (name) => {
+  const device = await renderPaywall();
+  device.billing.setMode('unavailable');
+
+  await pressButton(name);
+  await waitForSeconds(1);
+
+  expect(screen.getByText(UNAVAILABLE)).toBeVisible();
+  expect(screen.queryByText(/\$/)).not.toBeOnTheScreen();
+});

@@ -13,12 +13,12 @@ import {
   waitForSeconds,
 } from '../support/userActions';
 
-const createUsedDevice = () =>
+const createDeviceWithData = () =>
   createTestDevice({ subjects: [buildSubject()], sessions: [buildSession()] });
 
 describe('a database that cannot open', () => {
   async function renderFailedLaunch() {
-    const device = await createUsedDevice();
+    const device = await createDeviceWithData();
     const createServices = jest
       .fn(() => device.services)
       .mockRejectedValueOnce(new Error('unable to open database file'));
@@ -41,7 +41,7 @@ describe('a database that cannot open', () => {
 });
 
 it('a database from a newer version asks for an update and keeps its rows', async () => {
-  const device = await createUsedDevice();
+  const device = await createDeviceWithData();
   device.database.execute('PRAGMA user_version = 999');
 
   await renderApp(device);

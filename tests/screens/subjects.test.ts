@@ -16,14 +16,14 @@ const renderSubjects = (subjects, isPro = false) =>
 const listRowNames = () => listNames('button', /, 0 h/).map((label) => label.split(',')[0]);
 const getRow = (name) => getButton(new RegExp(`^${name},`));
 
-async function dragRow(subjectId, rowCount) {
+async function dragRow(subjectId, rowCount, endState = State.END) {
   const translationY = rowCount * VIEW_LAYOUT.height;
   await runAndSettle(() =>
     fireGestureHandler(getByGestureTestId(`drag-${subjectId}`), [
       { state: State.BEGAN, translationY: 0 },
       { state: State.ACTIVE, translationY: 0 },
       { state: State.ACTIVE, translationY },
-      { state: State.END, translationY },
+      { state: endState, translationY },
     ]),
   );
   await waitForPaint();
@@ -35,6 +35,14 @@ async function runRowAction(name, actionName) {
 }
 
 describe('reordering', () => {
+  it('saves nothing when the system cancels the drag', async () => {
+    await renderSubjects(THREE_SUBJECTS);
+
+    await dragRow('math', 2, State.CANCELLED);
+
+    expect(listRowNames()).toEqual(['Math', 'Biology', 'History']);
+  });
+
   it.each([
     ['math', 0.2, ['Math', 'Biology', 'History']],
     ['math', 1.4, ['Biology', 'Math', 'History']],

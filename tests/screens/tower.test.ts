@@ -161,6 +161,16 @@ describe('at midnight', () => {
     expect(getTowerSummary()).toBe('October tower: 0 blocks, 0 gaps, 0 h');
   });
 
+  it('no note follows a session that ended before the month did', async () => {
+    const device = await renderNewDevice({ nowMs: getTime('09-30T23:00') });
+    await completeSession(device);
+
+    await skipSeconds(device, 3600);
+
+    expect(getTowerSummary()).toBe('October tower: 0 blocks, 0 gaps, 0 h');
+    expect(screen.queryByText(/^That session began in/)).not.toBeOnTheScreen();
+  });
+
   it('a note says where the block of a session across the month end went', async () => {
     const device = await renderNewDevice({ nowMs: getTime('09-30T23:50') });
 

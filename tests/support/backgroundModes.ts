@@ -4,22 +4,22 @@ import { runTimers } from './launchApp';
 interface BackgroundMode {
   name: string;
   isAsleep?: boolean;
-  passTime: (device: TestDevice, seconds: number) => void;
+  elapseTime: (device: TestDevice, seconds: number) => void;
 }
 
 /** The ways in which time passes for an app in the background. `seconds` is at least 1. */
 export const BACKGROUND_MODES: BackgroundMode[] = [
   {
     name: 'timers running, as on iOS before suspension',
-    passTime: (_device, seconds) => runTimers(seconds),
+    elapseTime: (_device, seconds) => runTimers(seconds),
   },
   {
     name: 'timers stopped, as on Android',
-    passTime: (device, seconds) => device.clock.advanceTime(seconds),
+    elapseTime: (device, seconds) => device.clock.advanceTime(seconds),
   },
   {
     name: 'an overdue tick before the active event',
-    passTime(device, seconds) {
+    elapseTime(device, seconds) {
       device.clock.advanceTime(seconds - 1);
       runTimers(1);
     },
@@ -27,6 +27,6 @@ export const BACKGROUND_MODES: BackgroundMode[] = [
   {
     name: 'the monotonic clock stopped by sleep',
     isAsleep: true,
-    passTime: (device, seconds) => device.clock.shiftWallClock(seconds),
+    elapseTime: (device, seconds) => device.clock.shiftWallClock(seconds),
   },
 ];

@@ -18,14 +18,14 @@ export async function flushPromises(): Promise<void> {
 export async function launchApp(device: TestDevice) {
   device.simulateForeground();
   const runtime = createAppRuntime(device.services);
-  const { stores, actions, start } = runtime;
-  const kill = start();
+  const { stores, actions, startRuntime } = runtime;
+  const killProcess = startRuntime();
   await flushPromises();
   return {
     ...actions,
     runtime,
     stores,
-    kill,
+    killProcess,
     getPhase: () => stores.session.getState().phase.kind,
     getSettings: () => stores.data.getState().settings,
   };

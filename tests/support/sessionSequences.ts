@@ -44,7 +44,7 @@ interface SequenceResult {
   snapshots: Snapshot[];
   sessions: Session[];
   /** The sessions that the user stayed away from for more than 20 s before their end. */
-  forfeitedSessionIds: Set<string>;
+  graceExceededSessionIds: Set<string>;
 }
 
 /** Plays the steps on a new device. It tracks absences itself, without the app's rules. */
@@ -53,7 +53,7 @@ export async function runSequence(steps: Step[]): Promise<SequenceResult> {
   firstApp.savePreferences({ lastLengthSeconds: 60 });
   let app: typeof firstApp | null = firstApp;
   let absence: Absence | null = null;
-  const forfeitedSessionIds = new Set<string>();
+  const graceExceededSessionIds = new Set<string>();
   const snapshots: Snapshot[] = [];
   const isActive = () => device.lifecycle.getState() === 'active';
 
@@ -92,34 +92,34 @@ export async function runSequence(steps: Step[]): Promise<SequenceResult> {
         if (absence && clockShiftSeconds < 0) absence.hasSetback = true;
         return device.clock.shiftWallClock(clockShiftSeconds);
       case 'kill':
-        app?.kill();
+        app?.killProcess();
         app = null;
         return leaveApp();
     }
   }
 
-  function passTime({ waitSeconds, backgroundMode }: Step) {
+  function elapseTime({ waitSeconds, backgroundMode }: Step) {
     if (isActive()) runTimers(waitSeconds);
-    else backgroundMode.passTime(device, waitSeconds);
+    else backgroundMode.elapseTime(device, waitSeconds);
     if (!absence) return;
     absence.elapsedMs += waitSeconds * 1000;
     absence.hasSleep ||= backgroundMode.isAsleep;
     if (absence.hasSetback && absence.hasSleep) {
       // A setback can cancel out time asleep, and then neither clock shows the absence.
-      forfeitedSessionIds.delete(absence.sessionId);
+      graceExceededSessionIds.delete(absence.sessionId);
     } else if (Math.min(absence.elapsedMs, absence.remainingMs) > 20_000) {
-      forfeitedSessionIds.add(absence.sessionId);
+      graceExceededSessionIds.add(absence.sessionId);
     }
   }
 
   for (const step of steps) {
     await applyEvent(step);
     await flushPromises();
-    passTime(step);
+    elapseTime(step);
     const [{ seconds }] = device.database.query<{ seconds: number }>(
       'SELECT total(completed_seconds) AS seconds FROM month_totals',
     );
     snapshots.push({ sessions: device.getSessions(), storedCompletedSeconds: seconds });
   }
-  return { snapshots, sessions: device.getSessions(), forfeitedSessionIds };
+  return { snapshots, sessions: device.getSessions(), graceExceededSessionIds };
 }

@@ -23,8 +23,8 @@ function resolveAt(nowMs, trigger, { leftAt = null, event = null, setbackMs = 0 
   );
 }
 
-const buildLock = (backgroundedAt) => ({ backgroundedAt, isScreenLocked: true });
-const buildExit = (backgroundedAt) => ({ backgroundedAt, isScreenLocked: false });
+const buildLockEvent = (backgroundedAt) => ({ backgroundedAt, isScreenLocked: true });
+const buildBackgroundEvent = (backgroundedAt) => ({ backgroundedAt, isScreenLocked: false });
 
 describe('in the foreground', () => {
   it.each([
@@ -49,7 +49,7 @@ describe('leaving the app', () => {
   });
 
   it('prefers the native time to that of a late background handler', () => {
-    const resolution = resolveAt(63_000, 'background', { event: buildExit(60_000) });
+    const resolution = resolveAt(63_000, 'background', { event: buildBackgroundEvent(60_000) });
 
     expect(resolution).toEqual({ ...RUNNING, lastBackgroundedAt: 60_000 });
   });
@@ -66,7 +66,7 @@ describe('leaving the app', () => {
   });
 
   it('ignores a native record from before the session', () => {
-    expect(resolveAt(60_000, 'tick', { event: buildExit(-20_001) })).toEqual(RUNNING);
+    expect(resolveAt(60_000, 'tick', { event: buildBackgroundEvent(-20_001) })).toEqual(RUNNING);
   });
 });
 
@@ -75,7 +75,10 @@ describe('a screen lock', () => {
     [600_000, RUNNING],
     [1_800_000, COMPLETED],
   ])('resolves an unlock at %i ms to %j', (nowMs, expected) => {
-    const resolution = resolveAt(nowMs, 'foreground', { leftAt: 60_000, event: buildLock(60_000) });
+    const resolution = resolveAt(nowMs, 'foreground', {
+      leftAt: 60_000,
+      event: buildLockEvent(60_000),
+    });
 
     expect(resolution).toEqual(expected);
   });
@@ -85,7 +88,7 @@ describe('a screen lock', () => {
     [62_001, LEFT_APP],
     [600_000, LEFT_APP],
   ])('resolves an absence from 60000 ms with a lock at %i ms to %j', (lockedAt, expected) => {
-    const event = buildLock(lockedAt);
+    const event = buildLockEvent(lockedAt);
 
     expect(resolveAt(600_000, 'foreground', { leftAt: 60_000, event })).toMatchObject(expected);
   });
@@ -94,10 +97,15 @@ describe('a screen lock', () => {
 describe('at launch', () => {
   it.each([
     ['before the end', 360_000, {}, KILLED],
-    ['before the end, after a lock', 360_000, { event: buildLock(60_000) }, KILLED],
+    ['before the end, after a lock', 360_000, { event: buildLockEvent(60_000) }, KILLED],
     ['after the end, never backgrounded', 2_400_000, {}, COMPLETED],
-    ['after a lock', 2_400_000, { leftAt: 60_000, event: buildLock(60_000) }, COMPLETED],
-    ['after a force-quit known only natively', 2_400_000, { event: buildExit(300_000) }, KILLED],
+    ['after a lock', 2_400_000, { leftAt: 60_000, event: buildLockEvent(60_000) }, COMPLETED],
+    [
+      'after a force-quit known only natively',
+      2_400_000,
+      { event: buildBackgroundEvent(300_000) },
+      KILLED,
+    ],
     ['after leaving 19.999 s before the end', 2_400_000, { leftAt: 1_480_001 }, COMPLETED],
     ['after leaving 20 s before the end', 2_400_000, { leftAt: 1_480_000 }, KILLED],
   ])('settles a session found %s', (_name, nowMs, history, expected) => {

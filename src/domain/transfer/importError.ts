@@ -26,5 +26,4 @@ export type ImportError =
   | { kind: 'other_format' }
   | { kind: 'newer_version'; version: number }
   | { kind: 'missing_list'; list: RecordList }
-  | { kind: 'invalid_record'; list: RecordList; index: number; problem: RecordProblem }
-  | { kind: 'write_failed' };
+  | { kind: 'invalid_record'; list: RecordList; index: number; problem: RecordProblem };

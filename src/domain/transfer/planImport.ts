@@ -7,16 +7,9 @@ export interface StoredData {
   sessionIds: Set<string>;
 }
 
-export interface DataSummary {
-  subjectCount: number;
-  blockCount: number;
-  gapCount: number;
-  monthCount: number;
-}
-
 function findStoredSubject(fileSubject: Subject, storedSubjects: Subject[]): Subject | undefined {
-  const sameId = storedSubjects.find((stored) => stored.id === fileSubject.id);
-  if (sameId || fileSubject.archived) return sameId;
+  const subjectWithSameId = storedSubjects.find((stored) => stored.id === fileSubject.id);
+  if (subjectWithSameId || fileSubject.archived) return subjectWithSameId;
   const nameKey = getNameKey(fileSubject.name);
   return storedSubjects.find((stored) => !stored.archived && getNameKey(stored.name) === nameKey);
 }
@@ -49,16 +42,5 @@ export function planImport(file: StudyData, stored: StoredData): StudyData {
       ...session,
       subjectId: storedIdByFileId.get(session.subjectId) ?? session.subjectId,
     })),
-  };
-}
-
-export function summarizeData({ subjects, sessions }: StudyData): DataSummary {
-  const finishedSessions = sessions.filter((session) => session.status !== 'running');
-  const blockCount = finishedSessions.filter((session) => session.status === 'completed').length;
-  return {
-    subjectCount: subjects.length,
-    blockCount,
-    gapCount: finishedSessions.length - blockCount,
-    monthCount: new Set(finishedSessions.map((session) => session.monthKey)).size,
   };
 }

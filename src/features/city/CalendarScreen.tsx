@@ -1,6 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 
+import { getPaywallHref } from '@/components/openPaywall';
 import { Screen } from '@/components/Screen';
 import { getDayStart, type MonthKey } from '@/domain/monthKey';
 import { formatMonthAndYear } from '@/i18n/format';
@@ -43,8 +44,7 @@ export function CalendarScreen(): ReactElement {
   const month = useCityMonths().find((candidate) => candidate.monthKey === monthKey);
 
   if (!month) return <Redirect href="/city" />;
-  if (month.isLocked)
-    return <Redirect href={{ pathname: '/paywall', params: { benefit: 'history' } }} />;
+  if (month.isLocked) return <Redirect href={getPaywallHref('history')} />;
   return (
     <Screen title={formatMonthAndYear(monthKey)} navigation="back">
       <MonthCalendar monthKey={monthKey} />

@@ -10,10 +10,10 @@ import { Text } from '@/components/Text';
 import { spacing } from '@/components/theme';
 import { useLayoutBox } from '@/components/useLayoutBox';
 import { sumSeconds } from '@/domain/city';
+import { clamp } from '@/domain/clamp';
 import type { MonthKey } from '@/domain/monthKey';
 import { strings } from '@/i18n/strings';
 import { Backdrop } from '@/scene/Backdrop';
-import { clamp } from '@/scene/prism';
 import { useCityMonths } from '@/state/historyQueries';
 import { useCurrentMonthKey } from '@/state/storeHooks';
 

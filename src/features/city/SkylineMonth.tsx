@@ -30,14 +30,14 @@ interface MonthTowerProps {
 function BuiltTower({ month, halfWidth, scale }: MonthTowerProps): ReactElement {
   const { scene } = useTheme();
   const base = { x: 0, y: 0, halfWidth };
-  const storeys = stackBlocks(useMonthSessions(month.monthKey), scale);
+  const segments = stackBlocks(useMonthSessions(month.monthKey), scale);
   return (
     <SkylineTower
       base={base}
-      height={getStackHeight(storeys)}
-      paths={getTowerPaths(base, storeys, scene)}
+      height={getStackHeight(segments)}
+      paths={getTowerPaths(base, segments, scene)}
     >
-      {storeys.length > 0 && (
+      {segments.length > 0 && (
         <Text variant="captionStrong" color="textOnSky" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {formatShortHours(month.completedSeconds)}
         </Text>

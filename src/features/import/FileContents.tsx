@@ -5,7 +5,7 @@ import { Card } from '@/components/Card';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { spacing } from '@/components/theme';
-import type { DataSummary } from '@/domain/transfer/planImport';
+import type { DataSummary } from '@/domain/transfer/summarizeData';
 import { formatNumber } from '@/i18n/format';
 import { strings } from '@/i18n/strings';
 

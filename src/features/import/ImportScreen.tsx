@@ -1,16 +1,15 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Message } from '@/components/Message';
+import { returnToTower } from '@/components/returnToTower';
 import { Screen } from '@/components/Screen';
 import { spacing } from '@/components/theme';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { useSafeHeight } from '@/components/useSafeHeight';
-import { SUBJECT_COLORS } from '@/domain/subject';
 import { strings } from '@/i18n/strings';
-import { BlockPreview } from '@/scene/BlockPreview';
+import { BlockPreview, SAMPLE_COLORS } from '@/scene/BlockPreview';
 import { GapIllustration } from '@/scene/GapIllustration';
 import type { ImportPreview } from '@/state/createDataActions';
 
@@ -18,9 +17,8 @@ import { FileContents } from './FileContents';
 import { useImportFlow, type ImportStep } from './useImportFlow';
 
 const text = strings.import;
-/** On a lower window the file's contents take the place of the illustration. */
+/** Below this safe-area height the file's contents take the place of the illustration. */
 const FULL_PREVIEW_MIN_HEIGHT = 640;
-const ILLUSTRATION_COLORS = [SUBJECT_COLORS.blue, SUBJECT_COLORS.teal, SUBJECT_COLORS.orange];
 
 function hasAdditions({ additions }: ImportPreview): boolean {
   return additions.subjectCount + additions.blockCount + additions.gapCount > 0;
@@ -38,8 +36,10 @@ function getStepMessage(step: ImportStep): { title: string; body: string } {
         : { title: text.nothingNewTitle, body: text.nothingNewBody };
     case 'done':
       return { title: text.doneTitle, body: text.doneBody(step.additions) };
-    case 'failed':
+    case 'refused':
       return { title: text.errorTitle, body: text.describeError(step.error) };
+    case 'unsaved':
+      return { title: text.errorTitle, body: text.writeFailed };
   }
 }
 
@@ -57,10 +57,14 @@ export function ImportScreen(): ReactElement {
         return <Button isBusy label={text.reading} onPress={chooseFile} />;
       case 'importing':
         return <Button isBusy label={text.importing} onPress={chooseFile} />;
-      case 'failed':
+      case 'refused':
         return <Button label={text.chooseAnother} onPress={chooseFile} />;
+      case 'unsaved':
+        return (
+          <Button label={strings.common.tryAgain} onPress={() => confirmImport(step.preview)} />
+        );
       case 'done':
-        return <Button label={strings.common.done} onPress={() => router.dismissTo('/')} />;
+        return <Button label={strings.common.done} onPress={returnToTower} />;
       case 'preview':
         if (!hasAdditions(step.preview))
           return <Button label={text.chooseAnother} onPress={chooseFile} />;
@@ -78,10 +82,10 @@ export function ImportScreen(): ReactElement {
       <View style={styles.content}>
         {hasIllustration && (
           <View style={styles.illustration}>
-            {step.kind === 'failed' ? (
+            {step.kind === 'refused' || step.kind === 'unsaved' ? (
               <GapIllustration />
             ) : (
-              <BlockPreview colors={ILLUSTRATION_COLORS} width={92} hasGlow />
+              <BlockPreview colors={SAMPLE_COLORS} width={92} hasGlow />
             )}
           </View>
         )}

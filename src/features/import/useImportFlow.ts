@@ -1,8 +1,9 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { runAfterPaint } from '@/components/runAfterPaint';
+import { useExclusiveTask } from '@/components/useExclusiveTask';
 import type { ImportError } from '@/domain/transfer/importError';
-import type { DataSummary } from '@/domain/transfer/planImport';
+import type { DataSummary } from '@/domain/transfer/summarizeData';
 import type { ImportPreview } from '@/state/createDataActions';
 import { useActions, useServices } from '@/state/runtimeContext';
 
@@ -12,7 +13,8 @@ export type ImportStep =
   | { kind: 'preview'; preview: ImportPreview }
   | { kind: 'importing'; preview: ImportPreview }
   | { kind: 'done'; additions: DataSummary }
-  | { kind: 'failed'; error: ImportError };
+  | { kind: 'refused'; error: ImportError }
+  | { kind: 'unsaved'; preview: ImportPreview };
 
 interface ImportFlow {
   step: ImportStep;
@@ -25,17 +27,10 @@ export function useImportFlow(): ImportFlow {
   const { files } = useServices();
   const { previewImport, importData } = useActions();
   const [step, setStep] = useState<ImportStep>({ kind: 'intro' });
-  // A second tap can arrive before the disabled button has rendered.
-  const isBusyRef = useRef(false);
+  const runExclusively = useExclusiveTask();
 
-  async function runStep(
-    getNextStep: () => Promise<ImportStep>,
-    error: ImportError,
-  ): Promise<void> {
-    if (isBusyRef.current) return;
-    isBusyRef.current = true;
-    setStep(await getNextStep().catch((): ImportStep => ({ kind: 'failed', error })));
-    isBusyRef.current = false;
+  function runStep(getNextStep: () => Promise<ImportStep>, failedStep: ImportStep): void {
+    runExclusively(async () => setStep(await getNextStep().catch(() => failedStep)));
   }
 
   async function readFile(): Promise<ImportStep> {
@@ -45,7 +40,7 @@ export function useImportFlow(): ImportFlow {
     const result = await runAfterPaint(() => previewImport(pickedFile));
     return result.isValid
       ? { kind: 'preview', preview: result.value }
-      : { kind: 'failed', error: result.error };
+      : { kind: 'refused', error: result.error };
   }
 
   async function mergeFile(preview: ImportPreview): Promise<ImportStep> {
@@ -55,7 +50,7 @@ export function useImportFlow(): ImportFlow {
 
   return {
     step,
-    chooseFile: () => void runStep(readFile, { kind: 'unreadable' }),
-    confirmImport: (preview) => void runStep(() => mergeFile(preview), { kind: 'write_failed' }),
+    chooseFile: () => runStep(readFile, { kind: 'refused', error: { kind: 'unreadable' } }),
+    confirmImport: (preview) => runStep(() => mergeFile(preview), { kind: 'unsaved', preview }),
   };
 }

@@ -25,17 +25,18 @@ import { useStoreRequest } from './useStoreRequest';
 
 const text = strings.paywall;
 
-/** On a lower window the plans come before the benefits, so that every price shows without scrolling. */
+/** Below this safe-area height the plans come before the benefits, so that every price shows without scrolling. */
 const FULL_OFFER_MIN_HEIGHT = 690;
 
 export function PaywallScreen(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const params = useLocalSearchParams<{ benefit?: string }>();
-  const { plansState, selectedPlan, selectPeriod, reloadPlans } = usePlans();
-  const { pendingRequest, message, buyPlan, restore, manageSubscription } = useStoreRequest();
+  const { plansState, selectedPlan, selectPeriod, reloadPlans, hidePlans } = usePlans();
+  const { pendingRequest, message, buyPlan, requestRestore, manageSubscription } =
+    useStoreRequest(hidePlans);
   const isAfterFirstRender = useIsAfterFirstRender();
-  const arePlansFirst = useSafeHeight() < FULL_OFFER_MIN_HEIGHT;
+  const isCompactLayout = useSafeHeight() < FULL_OFFER_MIN_HEIGHT;
   useAnnouncement(message);
   const isBusy = pendingRequest !== null;
 
@@ -83,7 +84,7 @@ export function PaywallScreen(): ReactElement {
                   {activePlan ? text.activePlan(activePlan) : text.alwaysFree}
                 </Text>
               </View>
-              {!arePlansFirst && <BenefitList leadBenefit={leadBenefit} />}
+              {!isCompactLayout && <BenefitList leadBenefit={leadBenefit} />}
               {!activePlan && (
                 <PlanPicker
                   plansState={plansState}
@@ -92,7 +93,7 @@ export function PaywallScreen(): ReactElement {
                   onSelect={selectPeriod}
                 />
               )}
-              {arePlansFirst && <BenefitList leadBenefit={leadBenefit} />}
+              {isCompactLayout && <BenefitList leadBenefit={leadBenefit} />}
             </View>
           </>
         )}
@@ -114,7 +115,7 @@ export function PaywallScreen(): ReactElement {
               label={text.restore}
               isBusy={pendingRequest === 'restore'}
               isDisabled={isBusy || plansState.kind === 'loading'}
-              onPress={restore}
+              onPress={requestRestore}
             />
           )}
           <Button variant="link" label={text.terms} onPress={() => router.navigate('/terms')} />

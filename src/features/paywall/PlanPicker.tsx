@@ -28,7 +28,7 @@ export function PlanPicker({
   isDisabled,
   onSelect,
 }: PlanPickerProps): ReactElement {
-  useAnnouncement(plansState.kind === 'unavailable' ? text.unavailable : null);
+  useAnnouncement(plansState.kind === 'unavailable' ? text.results.unavailable : null);
 
   switch (plansState.kind) {
     case 'loading':
@@ -45,7 +45,7 @@ export function PlanPicker({
         <Card style={styles.status}>
           <Icon name="cloud-offline-outline" size={28} color="textSecondary" />
           <Text variant="bodyStrong" isCentered>
-            {text.unavailable}
+            {text.results.unavailable}
           </Text>
           <Text variant="note" color="textSecondary" isCentered>
             {text.unavailableBody}

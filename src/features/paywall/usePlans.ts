@@ -11,6 +11,7 @@ interface Plans {
   selectedPlan: Plan | undefined;
   selectPeriod: (period: PlanPeriod) => void;
   reloadPlans: () => void;
+  hidePlans: () => void;
 }
 
 function sortPlans(plans: Plan[]): Plan[] {
@@ -38,5 +39,6 @@ export function usePlans(): Plans {
     selectedPlan: plans.find((plan) => plan.period === selectedPeriod),
     selectPeriod,
     reloadPlans: () => setPlansState({ kind: 'loading' }),
+    hidePlans: () => setPlansState({ kind: 'unavailable' }),
   };
 }

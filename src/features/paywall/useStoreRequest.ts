@@ -1,8 +1,9 @@
 import { useNavigation } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { navigateBack } from '@/components/navigateBack';
 import { useToast } from '@/components/toastContext';
+import { useExclusiveTask } from '@/components/useExclusiveTask';
 import type { Plan } from '@/domain/entitlement';
 import { strings } from '@/i18n/strings';
 import { useActions, useServices } from '@/state/runtimeContext';
@@ -16,12 +17,15 @@ interface StoreRequest {
   /** What came of the latest request, unless it unlocked Pro. */
   message: string | null;
   buyPlan: (plan: Plan) => void;
-  restore: () => void;
+  requestRestore: () => void;
   manageSubscription: () => void;
 }
 
-/** Runs one request to the store at a time, and closes the Paywall when it unlocks Pro. */
-export function useStoreRequest(): StoreRequest {
+/**
+ * Runs one request to the store at a time, and closes the Paywall when it unlocks Pro.
+ * `onUnavailable` is called when a purchase or a restore cannot reach the store.
+ */
+export function useStoreRequest(onUnavailable: () => void): StoreRequest {
   const { purchasePlan, restorePurchases } = useActions();
   const { billing } = useServices();
   const navigation = useNavigation();
@@ -29,16 +33,16 @@ export function useStoreRequest(): StoreRequest {
   const [pendingRequest, setPendingRequest] = useState<RequestKind | null>(null);
   const [latestResult, setLatestResult] = useState<RequestResult>(null);
   const isPro = useIsPro();
-  // A second tap can arrive before the disabled button has rendered.
-  const isPendingRef = useRef(false);
+  const runExclusively = useExclusiveTask();
 
-  async function runRequest(kind: RequestKind, send: () => Promise<RequestResult>): Promise<void> {
-    if (isPendingRef.current) return;
-    isPendingRef.current = true;
+  async function runRequest(
+    kind: RequestKind,
+    sendRequest: () => Promise<RequestResult>,
+  ): Promise<void> {
     setPendingRequest(kind);
     setLatestResult(null);
 
-    const result = await send();
+    const result = await sendRequest();
     const hasUnlocked = result === 'purchased' || result === 'restored';
     if (hasUnlocked) showToast(strings.paywall.results[result]);
     // The user may have closed the Paywall while the store was working.
@@ -46,9 +50,9 @@ export function useStoreRequest(): StoreRequest {
       navigateBack();
       return;
     }
-    isPendingRef.current = false;
     setPendingRequest(null);
-    if (!hasUnlocked) setLatestResult(result);
+    if (result === 'unavailable' && kind !== 'manage') onUnavailable();
+    else if (!hasUnlocked) setLatestResult(result);
   }
 
   const openManagement = (): Promise<RequestResult> =>
@@ -63,8 +67,8 @@ export function useStoreRequest(): StoreRequest {
   return {
     pendingRequest,
     message: latestResult && !isApproved ? strings.paywall.results[latestResult] : null,
-    buyPlan: (plan) => void runRequest('purchase', () => purchasePlan(plan)),
-    restore: () => void runRequest('restore', restorePurchases),
-    manageSubscription: () => void runRequest('manage', openManagement),
+    buyPlan: (plan) => runExclusively(() => runRequest('purchase', () => purchasePlan(plan))),
+    requestRestore: () => runExclusively(() => runRequest('restore', restorePurchases)),
+    manageSubscription: () => runExclusively(() => runRequest('manage', openManagement)),
   };
 }

@@ -1,8 +1,11 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { SystemBars } from '@/components/SystemBars';
+import { THEMES } from '@/components/theme';
 import { AppearanceContext } from '@/components/themeContext';
+import { useIsAfterFirstRender } from '@/components/useIsAfterFirstRender';
 import { useSessionState } from '@/state/storeHooks';
 import { useSubjects } from '@/state/subjectQueries';
 
@@ -11,6 +14,7 @@ import { SessionView } from './SessionView';
 export function SessionScreen(): ReactElement {
   const phase = useSessionState((state) => state.phase);
   const subjects = useSubjects();
+  const isAfterFirstRender = useIsAfterFirstRender();
 
   if (phase.kind === 'idle' || phase.kind === 'starting') return <Redirect href="/" />;
   const subject = subjects.find(({ id }) => id === phase.session.subjectId);
@@ -19,7 +23,15 @@ export function SessionScreen(): ReactElement {
   return (
     <AppearanceContext value="dark">
       <SystemBars />
-      <SessionView key={phase.session.id} phase={phase} subject={subject} />
+      <View style={styles.screen}>
+        {isAfterFirstRender && (
+          <SessionView key={phase.session.id} phase={phase} subject={subject} />
+        )}
+      </View>
     </AppearanceContext>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: THEMES.dark.scene.sky[0] },
+});

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { returnToTower } from '@/components/returnToTower';
 import { spacing } from '@/components/theme';
-import { createStylesHook } from '@/components/themeContext';
 import { useLayoutBox } from '@/components/useLayoutBox';
 import type { Subject } from '@/domain/subject';
 import { MINUTE_SECONDS } from '@/domain/time';
@@ -20,13 +20,12 @@ import { EndingHeader, getEndingMessage } from './EndingHeader';
 import { GiveUpControl } from './GiveUpControl';
 import { KeepAwake } from './KeepAwake';
 import { ProgressSurface } from './ProgressSurface';
-import { returnToTower } from './returnToTower';
 import { RunningHeader } from './RunningHeader';
 import { TapSurface } from './TapSurface';
 import { useEndingAnimation } from './useEndingAnimation';
 import { useFillProgress } from './useFillProgress';
 
-const HEADER_HEIGHT = 96;
+const SESSION_HEADER_HEIGHT = 96;
 
 interface SessionViewProps {
   phase: Exclude<SessionPhase, { kind: 'idle' | 'starting' }>;
@@ -34,7 +33,6 @@ interface SessionViewProps {
 }
 
 export function SessionView({ phase, subject }: SessionViewProps): ReactElement {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { retryOutcomeWrite } = useActions();
   const [box, handleLayout] = useLayoutBox();
@@ -55,7 +53,7 @@ export function SessionView({ phase, subject }: SessionViewProps): ReactElement 
     <View onLayout={handleLayout} style={styles.screen}>
       {box && (
         <SessionScene
-          layout={getSessionLayout(box, insets.top + HEADER_HEIGHT, plannedMinutes)}
+          layout={getSessionLayout(box, insets.top + SESSION_HEADER_HEIGHT, plannedMinutes)}
           colorHex={subject.colorHex}
           towerBlocks={towerBlocks}
           endedBlock={endedBlock}
@@ -110,8 +108,8 @@ export function SessionView({ phase, subject }: SessionViewProps): ReactElement 
   );
 }
 
-const useStyles = createStylesHook(({ scene }) => ({
-  screen: { flex: 1, justifyContent: 'space-between', backgroundColor: scene.sky[0] },
+const styles = StyleSheet.create({
+  screen: { flex: 1, justifyContent: 'space-between' },
   header: { paddingHorizontal: spacing.screen, pointerEvents: 'none' },
   footer: { gap: spacing.md, paddingHorizontal: spacing.screen, pointerEvents: 'box-none' },
-}));
+});

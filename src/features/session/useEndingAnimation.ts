@@ -9,13 +9,12 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import { returnToTower } from '@/components/returnToTower';
 import type { FinalStatus } from '@/domain/session';
 import { ENDING_DURATION_MS, LANDING_TIME_MS } from '@/scene/session/endingTimeline';
-import { runInBackground } from '@/state/bestEffort';
+import { ignoreRejection } from '@/state/bestEffort';
 import { useServices } from '@/state/runtimeContext';
 import { useIsInForeground } from '@/state/storeHooks';
-
-import { returnToTower } from './returnToTower';
 
 /** Plays the ending once the user can see it, then returns to Tower. Returns its time. */
 export function useEndingAnimation(endedStatus: FinalStatus | null): SharedValue<number> {
@@ -43,7 +42,7 @@ export function useEndingAnimation(endedStatus: FinalStatus | null): SharedValue
     );
     const landingTimeoutId = setTimeout(() => {
       hasLandedRef.current = true;
-      if (endedStatus === 'completed') runInBackground(haptics.playLightImpact());
+      if (endedStatus === 'completed') ignoreRejection(haptics.playLightImpact());
     }, LANDING_TIME_MS);
     const endTimeoutId = setTimeout(returnToTower, ENDING_DURATION_MS);
     return () => {

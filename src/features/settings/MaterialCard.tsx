@@ -9,11 +9,8 @@ import { radius, spacing } from '@/components/theme';
 import { createStylesHook, useTheme } from '@/components/themeContext';
 import { Touchable } from '@/components/Touchable';
 import type { Material } from '@/domain/material';
-import { SUBJECT_COLORS } from '@/domain/subject';
 import { strings } from '@/i18n/strings';
-import { BlockPreview } from '@/scene/BlockPreview';
-
-const PREVIEW_COLORS = [SUBJECT_COLORS.blue, SUBJECT_COLORS.teal, SUBJECT_COLORS.orange];
+import { BlockPreview, SAMPLE_COLORS } from '@/scene/BlockPreview';
 
 interface MaterialCardProps {
   material: Material;
@@ -43,7 +40,7 @@ export function MaterialCard({
         colors={[mixColors(sky[0], sky[1], 0.7), mixColors(sky[1], sky[2], 0.5)]}
         style={styles.content}
       >
-        <BlockPreview material={material} colors={PREVIEW_COLORS} width={84} />
+        <BlockPreview material={material} colors={SAMPLE_COLORS} width={84} />
         <View style={styles.name}>
           {isSelected && <Icon name="checkmark-circle" size={16} color="primary" />}
           {isLocked && <Icon name="lock-closed" size={13} color="textOnSky" />}

@@ -6,7 +6,7 @@ import { openPaywall } from '@/components/openPaywall';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { spacing } from '@/components/theme';
-import { useGuardedSave } from '@/components/toastContext';
+import { useGuardedSave } from '@/components/useGuardedSave';
 import { getEffectiveMaterial, MATERIALS } from '@/domain/material';
 import { strings } from '@/i18n/strings';
 import { useActions } from '@/state/runtimeContext';
@@ -16,7 +16,7 @@ import { MaterialCard } from './MaterialCard';
 
 export function MaterialsScreen(): ReactElement {
   const { savePreferences } = useActions();
-  const save = useGuardedSave();
+  const trySave = useGuardedSave();
   const isPro = useIsPro();
   const selectedMaterial = getEffectiveMaterial(useSetting('material'), isPro);
 
@@ -43,7 +43,7 @@ export function MaterialsScreen(): ReactElement {
               isSelected={material === selectedMaterial}
               isLocked={isLocked}
               onPress={() =>
-                isLocked ? openPaywall('materials') : save(() => savePreferences({ material }))
+                isLocked ? openPaywall('materials') : trySave(() => savePreferences({ material }))
               }
             />
           );

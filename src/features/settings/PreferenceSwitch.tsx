@@ -4,8 +4,8 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { fixedColors, radius, spacing } from '@/components/theme';
 import { createStylesHook } from '@/components/themeContext';
-import { useGuardedSave } from '@/components/toastContext';
 import { Touchable } from '@/components/Touchable';
+import { useGuardedSave } from '@/components/useGuardedSave';
 import { useActions } from '@/state/runtimeContext';
 import { useSetting } from '@/state/storeHooks';
 
@@ -23,7 +23,7 @@ interface PreferenceSwitchProps extends Omit<RowLabelProps, 'value'> {
 export function PreferenceSwitch({ icon, label, preference }: PreferenceSwitchProps): ReactElement {
   const styles = useStyles();
   const { savePreferences } = useActions();
-  const save = useGuardedSave();
+  const trySave = useGuardedSave();
   const isOn = useSetting(preference);
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],
@@ -31,7 +31,7 @@ export function PreferenceSwitch({ icon, label, preference }: PreferenceSwitchPr
 
   function togglePreference(): void {
     const changes = { [preference]: !isOn };
-    save(() => savePreferences(changes));
+    trySave(() => savePreferences(changes));
   }
 
   return (

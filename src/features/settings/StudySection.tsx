@@ -8,7 +8,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
 import { spacing } from '@/components/theme';
-import { useGuardedSave } from '@/components/toastContext';
+import { useGuardedSave } from '@/components/useGuardedSave';
 import { APPEARANCES } from '@/domain/settings';
 import { formatNumber } from '@/i18n/format';
 import { strings } from '@/i18n/strings';
@@ -22,7 +22,7 @@ const text = strings.settings;
 
 export function StudySection(): ReactElement {
   const { savePreferences } = useActions();
-  const save = useGuardedSave();
+  const trySave = useGuardedSave();
   const isPro = useIsPro();
   const subjectCount = useActiveSubjects().length;
   const material = useSetting('material');
@@ -61,7 +61,7 @@ export function StudySection(): ReactElement {
                 isSelected={option === appearance}
                 onPress={() => {
                   setIsSheetOpen(false);
-                  save(() => savePreferences({ appearance: option }));
+                  trySave(() => savePreferences({ appearance: option }));
                 }}
               />
             ))}

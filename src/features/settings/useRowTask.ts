@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { runAfterPaint } from '@/components/runAfterPaint';
 import { useToast } from '@/components/toastContext';
+import { useExclusiveTask } from '@/components/useExclusiveTask';
 
 /**
  * Runs a row's task once at a time, behind its spinner. The task resolves to the message to show;
@@ -13,17 +14,13 @@ export function useRowTask(
 ): { isBusy: boolean; onPress: () => void } {
   const showToast = useToast();
   const [isBusy, setIsBusy] = useState(false);
-  // A second tap can arrive before the disabled row has rendered.
-  const isRunningRef = useRef(false);
+  const runExclusively = useExclusiveTask();
 
   async function runTask(): Promise<void> {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
     setIsBusy(true);
     showToast(await runAfterPaint(task).catch(() => failureMessage));
-    isRunningRef.current = false;
     setIsBusy(false);
   }
 
-  return { isBusy, onPress: () => void runTask() };
+  return { isBusy, onPress: () => runExclusively(runTask) };
 }

@@ -2,8 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { runAfterPaint } from '@/components/runAfterPaint';
-import type { ShareRange } from '@/components/ShareButton';
-import { getCaptureLayoutWidth, type PixelSize } from '@/domain/shareImage';
+import { getCaptureLayoutWidth, type PixelSize, type ShareRange } from '@/domain/shareImage';
 import { useServices } from '@/state/runtimeContext';
 
 import { ShareFrame } from './ShareFrame';

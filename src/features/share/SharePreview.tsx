@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { ShareRange } from '@/components/ShareButton';
 import { radius, spacing } from '@/components/theme';
 import { createStylesHook } from '@/components/themeContext';
 import { useLayoutBox } from '@/components/useLayoutBox';
+import type { ShareRange } from '@/domain/shareImage';
 import { formatHours } from '@/i18n/format';
 import { strings } from '@/i18n/strings';
 
@@ -21,7 +21,7 @@ function describePoster({ period, completedSeconds, legend }: Poster): string {
 /** The frame, as large as the free space allows. */
 export function SharePreview({ range }: { range: ShareRange }): ReactElement {
   const styles = useStyles();
-  const [stage, handleLayout] = useLayoutBox();
+  const [viewport, handleLayout] = useLayoutBox();
   const poster = usePoster(range);
   return (
     <View
@@ -29,13 +29,15 @@ export function SharePreview({ range }: { range: ShareRange }): ReactElement {
       role="img"
       aria-label={describePoster(poster)}
       onLayout={handleLayout}
-      style={styles.stage}
+      style={styles.viewport}
     >
-      {stage && (
+      {viewport && (
         <View style={styles.frame}>
           <ShareFrame
             poster={poster}
-            width={Math.floor(Math.min(stage.width, (stage.height * POSTER.width) / POSTER.height))}
+            width={Math.floor(
+              Math.min(viewport.width, (viewport.height * POSTER.width) / POSTER.height),
+            )}
           />
         </View>
       )}
@@ -44,7 +46,7 @@ export function SharePreview({ range }: { range: ShareRange }): ReactElement {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  stage: {
+  viewport: {
     flexGrow: 1,
     minHeight: 200,
     alignItems: 'center',

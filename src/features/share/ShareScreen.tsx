@@ -6,12 +6,11 @@ import { Button } from '@/components/Button';
 import { openPaywall } from '@/components/openPaywall';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import type { ShareRange } from '@/components/ShareButton';
 import { Text } from '@/components/Text';
 import { spacing, TOUCH_TARGET_SIZE } from '@/components/theme';
 import { useToast } from '@/components/toastContext';
 import { Touchable } from '@/components/Touchable';
-import { getShareImageSize } from '@/domain/shareImage';
+import { getShareImageSize, type ShareRange } from '@/domain/shareImage';
 import { strings } from '@/i18n/strings';
 import { useIsPro } from '@/state/storeHooks';
 

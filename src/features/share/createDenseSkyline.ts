@@ -3,9 +3,9 @@ import type { MonthTotals } from '@/domain/city';
 import { createRandom } from '@/domain/createRandom';
 import { MINUTE_SECONDS } from '@/domain/time';
 import { formatYear } from '@/i18n/format';
-import { getStackHeight, type Storey } from '@/scene/blockStack';
+import { getStackHeight, type TowerSegment } from '@/scene/blockStack';
 import { createDrawing, Z_INDEX, type Drawing } from '@/scene/drawing';
-import { drawStoreys } from '@/scene/drawTower';
+import { drawSegments } from '@/scene/drawTower';
 import { getPlinthDepth, getPlinthPaths } from '@/scene/plinthGeometry';
 import { getFrontEdgePath, type Box, type Footprint } from '@/scene/prism';
 import { getSkylineScale } from '@/scene/skylineLayout';
@@ -25,7 +25,7 @@ const MIN_YEAR_LABEL_SPACING = 32;
 const { scene } = THEMES.dark;
 
 /** One band for each subject. Their order varies by month, so that the rows do not read as a chart. */
-function stackSubjectBands(totals: MonthColorTotal[], scale: number): Storey[] {
+function stackSubjectBands(totals: MonthColorTotal[], scale: number): TowerSegment[] {
   const random = createRandom(totals[0]?.monthKey ?? '');
   const shuffledTotals = totals
     .map((total) => ({ ...total, sortKey: random() }))
@@ -59,7 +59,7 @@ function listYearLabels(months: MonthTotals[], bases: Footprint[], y: number): P
   );
 }
 
-/** Narrow towers in rows like streets, the oldest furthest back. It needs no session rows. */
+/** Narrow towers in rows, the oldest at the top. It needs no session rows. */
 export function createDenseSkyline(
   months: MonthTotals[],
   colorTotals: MonthColorTotal[],
@@ -85,9 +85,9 @@ export function createDenseSkyline(
     const bases = listFootprints(rowMonths.length, pitch, halfWidth, rowArea);
     bases.forEach((base, index) => {
       const totals = colorTotals.filter(({ monthKey }) => monthKey === rowMonths[index]?.monthKey);
-      const storeys = stackSubjectBands(totals, scale);
-      drawStoreys(towers, base, storeys, scene);
-      drawFloorLines(towers, base, getStackHeight(storeys));
+      const segments = stackSubjectBands(totals, scale);
+      drawSegments(towers, base, segments, scene);
+      drawFloorLines(towers, base, getStackHeight(segments));
     });
     allBases.push(...bases);
     labels.push(...listYearLabels(rowMonths, bases, rowArea.y + rowHeight - LABEL_HEIGHT + 2));

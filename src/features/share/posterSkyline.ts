@@ -56,13 +56,13 @@ export function createDetailedSkyline(
   const labels: PosterLabel[] = [];
   bases.forEach((base, index) => {
     const month = months[index];
-    const storeys = stackBlocks(blocksByMonth[index] ?? [], scale);
-    drawings.push(getTowerPaths(base, storeys, scene));
+    const segments = stackBlocks(blocksByMonth[index] ?? [], scale);
+    drawings.push(getTowerPaths(base, segments, scene));
     // The heading already gives a single tower's month and hours.
     if (!month || months.length === 1) return;
     labels.push({ text: formatShortMonth(month.monthKey), x: base.x, y: labelY });
-    if (storeys.length === 0) return;
-    const y = base.y - getStackHeight(storeys) - roofDepth - LABEL_HEIGHT + 2;
+    if (segments.length === 0) return;
+    const y = base.y - getStackHeight(segments) - roofDepth - LABEL_HEIGHT + 2;
     labels.push({ text: formatShortHours(month.completedSeconds), x: base.x, y });
   });
   return { drawings, labels, horizonY: labelY - getPlinthDepth(halfWidth) - 16 - halfWidth / 2 };

@@ -1,5 +1,5 @@
-import type { ShareRange } from '@/components/ShareButton';
 import { sumSeconds } from '@/domain/city';
+import type { ShareRange } from '@/domain/shareImage';
 import { strings } from '@/i18n/strings';
 import {
   useCityMonths,

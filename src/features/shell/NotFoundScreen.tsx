@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { returnToTower } from '@/components/returnToTower';
 import { strings } from '@/i18n/strings';
 
 import { ErrorScreen } from './ErrorScreen';
@@ -10,7 +10,7 @@ export function NotFoundScreen(): ReactElement {
     <ErrorScreen
       {...strings.errors.notFound}
       actionLabel={strings.common.goToTower}
-      onAction={() => router.dismissTo('/')}
+      onAction={returnToTower}
     />
   );
 }

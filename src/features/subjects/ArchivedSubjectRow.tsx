@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { openPaywall } from '@/components/openPaywall';
 import { spacing } from '@/components/theme';
-import { useGuardedSave, useToast } from '@/components/toastContext';
+import { useToast } from '@/components/toastContext';
+import { useGuardedSave } from '@/components/useGuardedSave';
 import type { Subject } from '@/domain/subject';
 import { strings } from '@/i18n/strings';
 import { useActions } from '@/state/runtimeContext';
@@ -21,7 +22,7 @@ export function ArchivedSubjectRow({
   completedSeconds,
 }: ArchivedSubjectRowProps): ReactElement {
   const { unarchiveSubject } = useActions();
-  const save = useGuardedSave();
+  const trySave = useGuardedSave();
   const showToast = useToast();
 
   function handleUnarchive(): void {
@@ -39,7 +40,7 @@ export function ArchivedSubjectRow({
         variant="link"
         label={strings.subjects.unarchive}
         accessibilityLabel={strings.subjects.spokenUnarchive(subject.name)}
-        onPress={() => save(handleUnarchive)}
+        onPress={() => trySave(handleUnarchive)}
       />
     </View>
   );

@@ -17,7 +17,7 @@ interface ColorPickerProps {
 
 export function ColorPicker({ selectedColor, onSelect }: ColorPickerProps): ReactElement {
   return (
-    <Card role="radiogroup" aria-label={strings.subjects.colour} style={styles.grid}>
+    <Card role="radiogroup" aria-label={strings.subjects.color} style={styles.grid}>
       {COLOR_NAMES.map((name) => {
         const colorHex = SUBJECT_COLORS[name];
         const isSelected = colorHex === selectedColor;
@@ -26,7 +26,7 @@ export function ColorPicker({ selectedColor, onSelect }: ColorPickerProps): Reac
             key={name}
             role="radio"
             aria-checked={isSelected}
-            aria-label={strings.subjects.colourNames[name]}
+            aria-label={strings.subjects.colorNames[name]}
             onPress={() => onSelect(colorHex)}
             style={styles.cell}
           >

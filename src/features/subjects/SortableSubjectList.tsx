@@ -4,7 +4,7 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
-import { useGuardedSave } from '@/components/toastContext';
+import { useGuardedSave } from '@/components/useGuardedSave';
 import { useLayoutBox } from '@/components/useLayoutBox';
 import { getUsableSubjects, type Subject } from '@/domain/subject';
 import { useActions } from '@/state/runtimeContext';
@@ -26,7 +26,7 @@ export function SortableSubjectList({
   secondsById,
 }: SortableSubjectListProps): ReactElement {
   const { moveSubject } = useActions();
-  const save = useGuardedSave();
+  const trySave = useGuardedSave();
   const movableCount = getUsableSubjects(subjects, useIsPro()).length;
   const [rowBox, handleRowLayout] = useLayoutBox();
   const rowHeight = rowBox?.height ?? INITIAL_ROW_HEIGHT;
@@ -37,7 +37,7 @@ export function SortableSubjectList({
 
   function handleMove(fromIndex: number, toIndex: number): void {
     if (fromIndex === toIndex) return;
-    if (!save(() => moveSubject(fromIndex, toIndex))) order.set(storedOrder);
+    if (!trySave(() => moveSubject(fromIndex, toIndex))) order.set(storedOrder);
   }
 
   return (

@@ -22,6 +22,11 @@ import { SubjectSummary } from './SubjectSummary';
 const DRAG_THRESHOLD = 4;
 const SHIFT_DURATION_MS = 160;
 
+function moveId(ids: string[], id: string, toIndex: number): string[] {
+  'worklet';
+  return ids.filter((otherId) => otherId !== id).toSpliced(toIndex, 0, id);
+}
+
 interface SortableSubjectRowProps {
   subject: Subject;
   completedSeconds: number;
@@ -55,14 +60,13 @@ export function SortableSubjectRow({
     .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .onUpdate(({ translationY }) => {
       const y = clamp(index * rowHeight + translationY, 0, (movableCount - 1) * rowHeight);
-      const ids = order.get().filter((otherId) => otherId !== id);
-      ids.splice(Math.round(y / rowHeight), 0, id);
       dragY.set(y);
-      order.set(ids);
+      order.set(moveId(order.get(), id, Math.round(y / rowHeight)));
     })
-    .onEnd(() => {
+    .onEnd((_, isCompleted) => {
       dragY.set(null);
-      scheduleOnRN(onMove, index, order.get().indexOf(id));
+      if (isCompleted) scheduleOnRN(onMove, index, order.get().indexOf(id));
+      else order.set(moveId(order.get(), id, index));
     });
 
   const rowStyle = useAnimatedStyle(() => {

@@ -1,6 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { getPaywallHref } from '@/components/openPaywall';
 import { canAddSubject, getFirstUnusedColor, isSubjectReadOnly } from '@/domain/subject';
 import { useIsPro } from '@/state/storeHooks';
 import { useActiveSubjects, useSubjects } from '@/state/subjectQueries';
@@ -15,19 +16,18 @@ export function SubjectEditorScreen(): ReactElement {
   const activeSubjects = useActiveSubjects();
 
   // Decided on opening: the form's own save or delete must not redirect it while it closes.
-  const [{ subject, needsPro, initialDraft }] = useState(() => {
-    const found = subjects.find((candidate) => candidate.id === id);
+  const [{ subject, isProRequired, initialDraft }] = useState(() => {
+    const storedSubject = subjects.find((candidate) => candidate.id === id);
     return {
-      subject: found,
-      needsPro: found
-        ? isSubjectReadOnly(found, activeSubjects, isPro)
+      subject: storedSubject,
+      isProRequired: storedSubject
+        ? isSubjectReadOnly(storedSubject, activeSubjects, isPro)
         : !canAddSubject(activeSubjects.length, isPro),
-      initialDraft: found ?? { name: '', colorHex: getFirstUnusedColor(subjects) },
+      initialDraft: storedSubject ?? { name: '', colorHex: getFirstUnusedColor(subjects) },
     };
   });
 
   if (id !== undefined && !subject) return <Redirect href="/subjects" />;
-  if (needsPro)
-    return <Redirect href={{ pathname: '/paywall', params: { benefit: 'subjects' } }} />;
+  if (isProRequired) return <Redirect href={getPaywallHref('subjects')} />;
   return <SubjectForm subject={subject} initialDraft={initialDraft} />;
 }

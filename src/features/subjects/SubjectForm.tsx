@@ -1,5 +1,5 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -9,7 +9,7 @@ import { openPaywall } from '@/components/openPaywall';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { spacing } from '@/components/theme';
-import { useGuardedSave } from '@/components/toastContext';
+import { useGuardedSave } from '@/components/useGuardedSave';
 import { useSafeHeight } from '@/components/useSafeHeight';
 import type { Subject } from '@/domain/subject';
 import { getCompetingSubjects, validateSubjectName } from '@/domain/subjectName';
@@ -23,7 +23,7 @@ import { ColorPicker } from './ColorPicker';
 import { NameField } from './NameField';
 import { SubjectRemoval } from './SubjectRemoval';
 
-/** On a lower window the preview moves beside the field, which then stays above the keyboard. */
+/** Below this safe-area height the preview moves beside the field, which then stays above the keyboard. */
 const LARGE_PREVIEW_MIN_HEIGHT = 750;
 
 interface SubjectFormProps {
@@ -34,7 +34,7 @@ interface SubjectFormProps {
 
 export function SubjectForm({ subject, initialDraft }: SubjectFormProps): ReactElement {
   const { addSubject, editSubject } = useActions();
-  const save = useGuardedSave();
+  const trySave = useGuardedSave();
   const activeSubjects = useActiveSubjects();
   const hasLargePreview = useSafeHeight() >= LARGE_PREVIEW_MIN_HEIGHT;
 
@@ -48,9 +48,11 @@ export function SubjectForm({ subject, initialDraft }: SubjectFormProps): ReactE
   const isErrorShown = status !== 'closing' && (nameError !== 'empty' || hasSubmitted);
 
   usePreventRemove(hasChanges && status !== 'closing', () => setStatus('confirming_discard'));
+  // The write renders the screens beneath, so the navigation gets a frame of its own.
+  const isClosing = useDeferredValue(status === 'closing');
   useEffect(() => {
-    if (status === 'closing') navigateBack();
-  }, [status]);
+    if (isClosing) navigateBack();
+  }, [isClosing]);
 
   function submitForm(): void {
     setHasSubmitted(true);
@@ -61,14 +63,20 @@ export function SubjectForm({ subject, initialDraft }: SubjectFormProps): ReactE
   }
 
   function handleSubmit(): void {
-    if (status !== 'closing') save(submitForm);
+    if (status !== 'closing') trySave(submitForm);
   }
 
   return (
     <Screen
       title={subject ? strings.subjects.editTitle : strings.subjects.newTitle}
       navigation="close"
-      footer={<Button label={strings.subjects.save} onPress={handleSubmit} />}
+      footer={
+        <Button
+          label={strings.subjects.save}
+          isDisabled={status === 'closing'}
+          onPress={handleSubmit}
+        />
+      }
     >
       {hasLargePreview && (
         <View style={styles.preview}>
@@ -85,13 +93,13 @@ export function SubjectForm({ subject, initialDraft }: SubjectFormProps): ReactE
           onSubmit={handleSubmit}
         />
       </Section>
-      <Section title={strings.subjects.colour}>
+      <Section title={strings.subjects.color}>
         <ColorPicker selectedColor={colorHex} onSelect={setColorHex} />
       </Section>
       {subject && (
         <SubjectRemoval
           subject={subject}
-          isDisabled={hasChanges}
+          hasUnsavedChanges={hasChanges}
           onRemoved={() => setStatus('closing')}
         />
       )}

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Text } from '@/components/Text';
 import { spacing } from '@/components/theme';
-import { useGuardedSave } from '@/components/toastContext';
+import { useGuardedSave } from '@/components/useGuardedSave';
 import type { Subject } from '@/domain/subject';
 import { strings } from '@/i18n/strings';
 import { useActions } from '@/state/runtimeContext';
@@ -13,25 +13,29 @@ import { useHasSubjectSessions } from '@/state/subjectQueries';
 
 interface SubjectRemovalProps {
   subject: Subject;
-  /** True while the form has unsaved changes, which leaving it would lose. */
-  isDisabled: boolean;
+  /** Archiving closes the form, which would lose them. */
+  hasUnsavedChanges: boolean;
   onRemoved: () => void;
 }
 
 /** Archive, and Delete for a subject without sessions. */
 export function SubjectRemoval({
   subject,
-  isDisabled,
+  hasUnsavedChanges,
   onRemoved,
 }: SubjectRemovalProps): ReactElement {
   const { archiveSubject, removeSubject } = useActions();
-  const save = useGuardedSave();
+  const trySave = useGuardedSave();
   const hasSessions = useHasSubjectSessions(subject.id);
   const [isConfirming, setIsConfirming] = useState(false);
 
+  const sessionsNote = hasSessions ? strings.subjects.archiveNote : null;
+  const note =
+    hasUnsavedChanges && !subject.archived ? strings.subjects.saveFirstNote : sessionsNote;
+
   function applyRemoval(action: (subject: Subject) => void): void {
     setIsConfirming(false);
-    if (save(() => action(subject))) onRemoved();
+    if (trySave(() => action(subject))) onRemoved();
   }
 
   return (
@@ -42,7 +46,7 @@ export function SubjectRemoval({
             variant="link"
             icon="archive-outline"
             label={strings.subjects.archive}
-            isDisabled={isDisabled}
+            isDisabled={hasUnsavedChanges}
             onPress={() => applyRemoval(archiveSubject)}
           />
         )}
@@ -55,9 +59,9 @@ export function SubjectRemoval({
           />
         )}
       </View>
-      {hasSessions && (
+      {note !== null && (
         <Text variant="caption" color="textSecondary" isCentered style={styles.note}>
-          {strings.subjects.archiveNote}
+          {note}
         </Text>
       )}
       {isConfirming && (

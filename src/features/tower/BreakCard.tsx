@@ -7,7 +7,8 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { radius, spacing } from '@/components/theme';
 import { createStylesHook } from '@/components/themeContext';
-import { useGuardedSave } from '@/components/toastContext';
+import { useGuardedSave } from '@/components/useGuardedSave';
+import { clamp } from '@/domain/clamp';
 import { MINUTE_MS, MINUTE_SECONDS, SECOND_MS } from '@/domain/time';
 import { formatCountdown } from '@/i18n/format';
 import { strings } from '@/i18n/strings';
@@ -28,14 +29,14 @@ function BreakPill({ children }: PropsWithChildren): ReactElement {
 function OfferedBreak({ offer }: { offer: BreakOffer }): ReactElement {
   const styles = useStyles();
   const { startBreak, declineBreak } = useActions();
-  const save = useGuardedSave();
+  const trySave = useGuardedSave();
   return (
     <BreakPill>
       <View style={styles.offer}>
         <Button
           variant="link"
           label={strings.break.take}
-          onPress={() => save(() => startBreak(offer))}
+          onPress={() => trySave(() => startBreak(offer))}
         />
         <Text variant="note" color="textSecondary">
           {strings.break.length(offer.lengthSeconds / MINUTE_SECONDS)}
@@ -45,7 +46,7 @@ function OfferedBreak({ offer }: { offer: BreakOffer }): ReactElement {
         icon="close"
         variant="plain"
         accessibilityLabel={strings.common.dismiss}
-        onPress={() => save(() => declineBreak(offer))}
+        onPress={() => trySave(() => declineBreak(offer))}
       />
     </BreakPill>
   );
@@ -54,8 +55,8 @@ function OfferedBreak({ offer }: { offer: BreakOffer }): ReactElement {
 function BreakCountdown({ endsAt, lengthMs }: { endsAt: number; lengthMs: number }): ReactElement {
   const styles = useStyles();
   const { skipBreak } = useActions();
-  const save = useGuardedSave();
-  const remainingMs = useClock((nowMs) => Math.min(Math.max(endsAt - nowMs, 0), lengthMs));
+  const trySave = useGuardedSave();
+  const remainingMs = useClock((nowMs) => clamp(endsAt - nowMs, 0, lengthMs));
   return (
     <BreakPill>
       <View
@@ -75,7 +76,7 @@ function BreakCountdown({ endsAt, lengthMs }: { endsAt: number; lengthMs: number
         variant="link"
         label={strings.break.skip}
         accessibilityLabel={strings.break.spokenSkip}
-        onPress={() => save(skipBreak)}
+        onPress={() => trySave(skipBreak)}
       />
     </BreakPill>
   );

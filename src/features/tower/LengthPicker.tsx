@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { openPaywall } from '@/components/openPaywall';
 import { SegmentedControl, type Segment } from '@/components/SegmentedControl';
-import { useGuardedSave } from '@/components/toastContext';
+import { useGuardedSave } from '@/components/useGuardedSave';
 import {
   getEffectiveLengthSeconds,
   isPresetLength,
@@ -18,7 +18,7 @@ import { CustomLengthSheet } from './CustomLengthSheet';
 
 export function LengthPicker(): ReactElement {
   const { savePreferences } = useActions();
-  const save = useGuardedSave();
+  const trySave = useGuardedSave();
   const isPro = useIsPro();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const lengthSeconds = getEffectiveLengthSeconds(useSetting('lastLengthSeconds'), isPro);
@@ -27,7 +27,7 @@ export function LengthPicker(): ReactElement {
 
   function selectLength(minutes: number): void {
     setIsSheetOpen(false);
-    save(() => savePreferences({ lastLengthSeconds: minutes * MINUTE_SECONDS }));
+    trySave(() => savePreferences({ lastLengthSeconds: minutes * MINUTE_SECONDS }));
   }
 
   const presetSegments = PRESET_LENGTHS_SECONDS.map((seconds): Segment => {

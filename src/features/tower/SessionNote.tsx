@@ -8,9 +8,10 @@ import { useCanDetectScreenLock, useSessionState, useSetting } from '@/state/sto
 import type { EndedSession } from '@/state/stores';
 
 function getEndedMessage(
-  { session, outcome }: EndedSession,
+  { session, outcome, resolvedMonthKey }: EndedSession,
   currentMonthKey: MonthKey,
 ): string | null {
+  if (resolvedMonthKey !== currentMonthKey) return null;
   if (session.monthKey !== currentMonthKey) {
     const isBlock = outcome.status === 'completed';
     return strings.tower.otherMonthNote(isBlock, session.monthKey, currentMonthKey);

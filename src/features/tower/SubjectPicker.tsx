@@ -7,7 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { openPaywall } from '@/components/openPaywall';
 import { spacing } from '@/components/theme';
 import { useTheme } from '@/components/themeContext';
-import { useGuardedSave } from '@/components/toastContext';
+import { useGuardedSave } from '@/components/useGuardedSave';
 import {
   FREE_SUBJECT_LIMIT,
   getSelectedSubject,
@@ -25,7 +25,7 @@ const SCROLL_MARGIN = 64;
 export function SubjectPicker({ subjects }: { subjects: Subject[] }): ReactElement {
   const { savePreferences } = useActions();
   const { colors } = useTheme();
-  const save = useGuardedSave();
+  const trySave = useGuardedSave();
   const isPro = useIsPro();
   const selectedId = getSelectedSubject(subjects, useSetting('lastSubjectId'), isPro)?.id;
 
@@ -60,7 +60,7 @@ export function SubjectPicker({ subjects }: { subjects: Subject[] }): ReactEleme
                   accessibilityLabel={isLocked ? strings.common.needsPro(name) : name}
                   onPress={() => {
                     if (isLocked) openPaywall('subjects');
-                    else save(() => savePreferences({ lastSubjectId: id }));
+                    else trySave(() => savePreferences({ lastSubjectId: id }));
                   }}
                   onLayout={({ nativeEvent: { layout } }) => {
                     setChipOffsets((offsets) => ({ ...offsets, [id]: layout.x }));

@@ -19,7 +19,7 @@ import { TowerHeader } from './TowerHeader';
 
 export function TowerScreen(): ReactElement {
   const insets = useSafeAreaInsets();
-  const [stage, handleStageLayout] = useLayoutBox();
+  const [viewport, handleViewportLayout] = useLayoutBox();
   const monthKey = useCurrentMonthKey();
   const sessions = useMonthSessions(monthKey);
   // Most writes happen on another screen, whose response must not wait for this drawing.
@@ -30,7 +30,7 @@ export function TowerScreen(): ReactElement {
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      {stage && <TowerScene blocks={drawnSessions} stage={stage} />}
+      {viewport && <TowerScene blocks={drawnSessions} viewport={viewport} />}
       {/* Under large text the header scrolls, so that Start stays on screen. */}
       <ScrollView
         alwaysBounceVertical={false}
@@ -45,8 +45,8 @@ export function TowerScreen(): ReactElement {
         accessible
         role="img"
         aria-label={strings.tower.summary(monthKey, getSessionTotals(sessions))}
-        onLayout={handleStageLayout}
-        style={styles.stage}
+        onLayout={handleViewportLayout}
+        style={styles.viewport}
       />
       <View style={styles.controls}>
         {activeSubjects.length > 0 ? (
@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
   header: { flexGrow: 0 },
   headerContent: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
   // Touches pass through to the scene behind it, which scrolls.
-  stage: { flex: 1, pointerEvents: 'box-none' },
+  viewport: { flex: 1, pointerEvents: 'box-none' },
   controls: { paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
 });

@@ -1,7 +1,7 @@
 import { setTimeZone } from '../../../tests/support/setTimeZone';
 import { createFormatters } from '../createFormatters';
 
-const british = createFormatters('en-GB', null);
+const enGbFormatters = createFormatters('en-GB', null);
 
 it.each([
   [0, '0 h', '0 h'],
@@ -13,8 +13,8 @@ it.each([
   [44_280, '12.3 h', '12 h'],
   [4_444_920, '1,234.7 h', '1,235 h'],
 ])('%i s is %s, or %s above a tower', (seconds, expected, expectedShort) => {
-  expect(british.formatHours(seconds)).toBe(expected);
-  expect(british.formatShortHours(seconds)).toBe(expectedShort);
+  expect(enGbFormatters.formatHours(seconds)).toBe(expected);
+  expect(enGbFormatters.formatShortHours(seconds)).toBe(expectedShort);
 });
 
 it.each([
@@ -23,7 +23,7 @@ it.each([
   [3600, '1 h'],
   [5100, '1 h 25 min'],
 ])('a duration of %i s is %s', (seconds, expected) => {
-  expect(british.formatDuration(seconds)).toBe(expected);
+  expect(enGbFormatters.formatDuration(seconds)).toBe(expected);
 });
 
 it.each([
@@ -34,7 +34,7 @@ it.each([
   [3_599_000, '59:59'],
   [3_723_000, '1:02:03'],
 ])('a countdown of %i ms is %s', (remainingMs, expected) => {
-  expect(british.formatCountdown(remainingMs)).toBe(expected);
+  expect(enGbFormatters.formatCountdown(remainingMs)).toBe(expected);
 });
 
 it.each([

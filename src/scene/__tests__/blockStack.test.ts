@@ -53,8 +53,8 @@ describe('thin blocks', () => {
   });
 
   it('do not merge across a full block', () => {
-    const storeys = stackBlocks([buildBlock(1), buildBlock(25), buildBlock(1)], 1);
+    const segments = stackBlocks([buildBlock(1), buildBlock(25), buildBlock(1)], 1);
 
-    expect(storeys.map(({ kind }) => kind)).toEqual(['band', 'block', 'band']);
+    expect(segments.map(({ kind }) => kind)).toEqual(['band', 'block', 'band']);
   });
 });

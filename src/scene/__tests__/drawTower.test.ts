@@ -48,9 +48,9 @@ it('the number of paths does not grow with the number of blocks', () => {
 });
 
 it('blocks outside visibleSpan are not drawn', () => {
-  const storeys = stackBlocks([buildBlock(60, { colorHex: '#2DD4BF' }), buildBlock(60)], 1);
+  const segments = stackBlocks([buildBlock(60, { colorHex: '#2DD4BF' }), buildBlock(60)], 1);
 
-  const colors = listColors(getTowerPaths(BASE, storeys, scene, { bottom: 61, top: 200 }));
+  const colors = listColors(getTowerPaths(BASE, segments, scene, { bottom: 61, top: 200 }));
 
   expect(colors).toContain('#5B9BFF');
   expect(colors).not.toContain('#2DD4BF');

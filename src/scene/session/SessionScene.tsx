@@ -47,8 +47,8 @@ export function SessionScene({
   const motion = useReducedMotion() ? 'crossfade' : fullMotion;
   const frame = useDerivedValue(() => getEndingFrame(motion, endingTimeMs.get()));
 
-  const storeys = stackBlocks(getVisibleBlocks(towerBlocks, layout), layout.scale);
-  const base = { ...roof, y: roof.y + getStackHeight(storeys) };
+  const segments = stackBlocks(getVisibleBlocks(towerBlocks, layout), layout.scale);
+  const base = { ...roof, y: roof.y + getStackHeight(segments) };
   const towerTopY = roof.y - roof.halfWidth;
   const towerStyle = useAnimatedStyle(() => ({
     opacity: frame.get().towerOpacity,
@@ -63,7 +63,7 @@ export function SessionScene({
         style={towerStyle}
       >
         <Plinth base={base} />
-        <Paths paths={getTowerPaths(base, storeys, scene)} />
+        <Paths paths={getTowerPaths(base, segments, scene)} />
       </AnimatedPicture>
       <EdgeFade
         edge="bottom"

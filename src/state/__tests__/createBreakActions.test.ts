@@ -59,11 +59,11 @@ describe('a break', () => {
     expect(getFireTime(device)).toBeUndefined();
   });
 
-  it.each(BACKGROUND_MODES)('continues in the background with $name', async ({ passTime }) => {
+  it.each(BACKGROUND_MODES)('continues in the background with $name', async ({ elapseTime }) => {
     const { device, app } = await launchRunningBreak(60);
 
     device.simulateBackground();
-    passTime(device, 120);
+    elapseTime(device, 120);
     device.simulateForeground();
 
     expect(app.getSettings().breakEndsAt).toBe(ENDS_AT);
@@ -74,7 +74,7 @@ describe('a break', () => {
     [240, null],
   ])('is running or over at a relaunch %d s later', async (delaySeconds, expectedEndsAt) => {
     const { device, app } = await launchRunningBreak(60);
-    app.kill();
+    app.killProcess();
     runTimers(delaySeconds);
 
     const relaunchedApp = await launchApp(device);
@@ -124,7 +124,7 @@ describe('a clock change', () => {
 
   it('ends a break that has more than its length left at a relaunch', async () => {
     const { device, app } = await launchRunningBreak(60);
-    app.kill();
+    app.killProcess();
     device.clock.shiftWallClock(-62);
 
     const relaunchedApp = await launchApp(device);

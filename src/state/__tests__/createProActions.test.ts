@@ -17,7 +17,7 @@ describe('the cached entitlement', () => {
     [0.001, false],
   ])('%d s after expiresAt plus 3 days offline gives isPro %s', async (extraSeconds, expected) => {
     const { device, app } = await launchNewDevice({ isPro: true });
-    app.kill();
+    app.killProcess();
     device.billing.setMode('unavailable');
     device.clock.advanceTime(368 * DAY_SECONDS + extraSeconds);
 
@@ -101,7 +101,7 @@ describe('purchasePlan', () => {
     ['cancel', 'cancelled'],
     ['pending', 'pending'],
     ['fail', 'failed'],
-    ['unavailable', 'failed'],
+    ['unavailable', 'unavailable'],
   ])('in store mode %s returns %s and grants nothing', async (mode, expected) => {
     const { device, app } = await launchNewDevice();
     device.billing.setMode(mode);

@@ -60,7 +60,7 @@ describe('the end notification', () => {
 
   it('is cancelled when a launch finds the session killed', async () => {
     const { device, app } = await launchRunningSession(60);
-    app.kill();
+    app.killProcess();
 
     await launchApp(device);
 
@@ -68,35 +68,38 @@ describe('the end notification', () => {
   });
 });
 
-describe.each(BACKGROUND_MODES)('a session that ends during a lock with $name', ({ passTime }) => {
-  async function launchLockedPastEnd() {
-    const { device } = await launchRunningSession(60);
-    device.simulateScreenLock();
-    passTime(device, 1740);
-    return device;
-  }
+describe.each(BACKGROUND_MODES)(
+  'a session that ends during a lock with $name',
+  ({ elapseTime }) => {
+    async function launchLockedPastEnd() {
+      const { device } = await launchRunningSession(60);
+      device.simulateScreenLock();
+      elapseTime(device, 1740);
+      return device;
+    }
 
-  it('lets the notification fire', async () => {
-    expect(getFireTime(await launchLockedPastEnd())).toBe(ENDS_AT);
-  });
+    it('lets the notification fire', async () => {
+      expect(getFireTime(await launchLockedPastEnd())).toBe(ENDS_AT);
+    });
 
-  it('removes the notification on return', async () => {
-    const device = await launchLockedPastEnd();
+    it('removes the notification on return', async () => {
+      const device = await launchLockedPastEnd();
 
-    device.simulateForeground();
+      device.simulateForeground();
 
-    expect(getFireTime(device)).toBeUndefined();
-  });
+      expect(getFireTime(device)).toBeUndefined();
+    });
 
-  it('plays no second sound on return', async () => {
-    const device = await launchLockedPastEnd();
+    it('plays no second sound on return', async () => {
+      const device = await launchLockedPastEnd();
 
-    device.simulateForeground();
-    runTimers(5);
+      device.simulateForeground();
+      runTimers(5);
 
-    expect(device.notifications.getSoundCount()).toBe(0);
-  });
-});
+      expect(device.notifications.getSoundCount()).toBe(0);
+    });
+  },
+);
 
 describe('the end sound', () => {
   it.each([
@@ -123,7 +126,7 @@ describe('the end sound', () => {
   it('does not play for a session completed at launch', async () => {
     const { device, app } = await launchRunningSession(60);
     device.simulateScreenLock();
-    app.kill();
+    app.killProcess();
     runTimers(1740);
 
     await launchApp(device);

@@ -15,8 +15,8 @@ const ONE_GAP = [{ completed_seconds: 0, block_count: 0, gap_count: 1 }];
 const STEPS = {
   study: () => runTimers(60),
   leave: (device) => device.simulateBackground(),
-  stayAway: () => runTimers(10),
-  comeBack: (device) => device.simulateForeground(),
+  waitInBackground: () => runTimers(10),
+  enterForeground: (device) => device.simulateForeground(),
   lock: (device) => device.simulateScreenLock(),
   stayLocked: () => runTimers(600),
   unlock: (device) => device.simulateForeground(),
@@ -70,7 +70,7 @@ describe('a failed database write', () => {
 
   it.each(ORDINALS)('leaves one block after a relaunch, as write %i', async (ordinal) => {
     const { device, app } = await runSessionWithFailure(ordinal);
-    app.kill();
+    app.killProcess();
 
     await launchApp(device);
 
@@ -88,13 +88,28 @@ describe('a failed database write', () => {
     expect(queryTotals(device)).toEqual(ONE_BLOCK);
   });
 
+  it('is saved on leaving the app, before a lock and a kill could make it a block', async () => {
+    const { device, app } = await launchRunningSession(60);
+    device.database.failWrites();
+    app.giveUpSession();
+    device.database.restoreWrites();
+
+    device.simulateScreenLock();
+    app.killProcess();
+    device.clock.advanceTime(3600);
+    device.simulateForeground();
+    await launchApp(device);
+
+    expect(queryTotals(device)).toEqual(ONE_GAP);
+  });
+
   it('does not turn an absence into a block', async () => {
     const { device, app } = await launchRunningSession(60);
     device.database.failWrites();
     device.simulateBackground();
     runTimers(1800);
     device.simulateForeground();
-    app.kill();
+    app.killProcess();
     device.database.restoreWrites();
 
     await launchApp(device);
@@ -107,8 +122,8 @@ describe('a force-quit and a launch an hour later', () => {
   it.each([
     ['study', ONE_GAP],
     ['leave', ONE_GAP],
-    ['stayAway', ONE_GAP],
-    ['comeBack', ONE_GAP],
+    ['waitInBackground', ONE_GAP],
+    ['enterForeground', ONE_GAP],
     ['lock', ONE_BLOCK],
     ['stayLocked', ONE_BLOCK],
     ['unlock', ONE_GAP],
@@ -117,7 +132,7 @@ describe('a force-quit and a launch an hour later', () => {
   ])('after step %s leave %j', async (stepName, expected) => {
     const { device, app } = await launchRunningSession();
     runSteps(device, stepName);
-    app.kill();
+    app.killProcess();
     device.simulateBackground();
     runTimers(3600);
 

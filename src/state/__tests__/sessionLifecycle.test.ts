@@ -81,7 +81,7 @@ describe('in the foreground', () => {
   });
 });
 
-describe.each(BACKGROUND_MODES)('in the background with $name', ({ passTime }) => {
+describe.each(BACKGROUND_MODES)('in the background with $name', ({ elapseTime }) => {
   it.each([
     [60, 20, 'running'],
     [60, 20.001, 'left_app'],
@@ -93,7 +93,7 @@ describe.each(BACKGROUND_MODES)('in the background with $name', ({ passTime }) =
     const { device } = await launchRunningSession(leftAtSeconds);
 
     device.simulateBackground();
-    passTime(device, awaySeconds);
+    elapseTime(device, awaySeconds);
     device.simulateForeground();
 
     expect(getOutcomes(device)).toEqual([expected]);
@@ -104,7 +104,7 @@ describe.each(BACKGROUND_MODES)('in the background with $name', ({ passTime }) =
 
     for (const awaySeconds of [15, 15]) {
       device.simulateBackground();
-      passTime(device, awaySeconds);
+      elapseTime(device, awaySeconds);
       device.simulateForeground();
     }
 
@@ -114,7 +114,7 @@ describe.each(BACKGROUND_MODES)('in the background with $name', ({ passTime }) =
   it('does not let a lock right after the return excuse the absence', async () => {
     const { device } = await launchRunningSession(60);
     device.simulateBackground();
-    passTime(device, 540);
+    elapseTime(device, 540);
 
     // The native record of the lock is stored before JavaScript handles the return.
     device.screenLock.recordBackgroundEvent();
@@ -131,7 +131,7 @@ describe.each(BACKGROUND_MODES)('in the background with $name', ({ passTime }) =
     const { device } = await launchRunningSession(60);
 
     device.simulateScreenLock();
-    passTime(device, lockedSeconds);
+    elapseTime(device, lockedSeconds);
     device.simulateForeground();
 
     expect(getOutcomes(device)).toEqual([expected]);
@@ -142,9 +142,9 @@ describe.each(BACKGROUND_MODES)('in the background with $name', ({ passTime }) =
 
     device.screenLock.recordBackgroundEvent();
     device.lifecycle.setState('background');
-    passTime(device, 15);
+    elapseTime(device, 15);
     device.screenLock.settleBackgroundEvent(true);
-    passTime(device, 525);
+    elapseTime(device, 525);
     device.simulateForeground();
 
     expect(getOutcomes(device)).toEqual(['running']);
@@ -156,7 +156,7 @@ describe.each(BACKGROUND_MODES)('in the background with $name', ({ passTime }) =
     device.screenLock.recordBackgroundEvent();
     device.screenLock.getBackgroundEvent().isScreenLocked = true;
     device.lifecycle.setState('background');
-    passTime(device, 540);
+    elapseTime(device, 540);
     device.simulateForeground();
 
     expect(getOutcomes(device)).toEqual(['running']);
@@ -166,7 +166,7 @@ describe.each(BACKGROUND_MODES)('in the background with $name', ({ passTime }) =
     const { device } = await launchRunningSession(60, { lockDetection: 'none' });
 
     device.simulateScreenLock();
-    passTime(device, 30);
+    elapseTime(device, 30);
     device.simulateForeground();
 
     expect(getOutcomes(device)).toEqual(['left_app']);

@@ -36,16 +36,16 @@ describe('over random sequences of lifecycle events', () => {
     }));
 
   it('no block completes after more than 20 s away before its end', () =>
-    assertForEverySequence(({ sessions, forfeitedSessionIds }) => {
+    assertForEverySequence(({ sessions, graceExceededSessionIds }) => {
       const blocks = sessions.filter(({ status }) => status === 'completed');
-      expect(blocks.filter(({ id }) => forfeitedSessionIds.has(id))).toEqual([]);
+      expect(blocks.filter(({ id }) => graceExceededSessionIds.has(id))).toEqual([]);
     }));
 
   it('the generator reaches every outcome, and long absences, at least 10 times', async () => {
     const counts = { completed: 0, left_app: 0, gave_up: 0, killed: 0, forfeited: 0 };
 
-    await assertForEverySequence(({ sessions, forfeitedSessionIds }) => {
-      counts.forfeited += forfeitedSessionIds.size;
+    await assertForEverySequence(({ sessions, graceExceededSessionIds }) => {
+      counts.forfeited += graceExceededSessionIds.size;
       for (const { status, failReason } of sessions) {
         if (status !== 'running') counts[failReason ?? status] += 1;
       }

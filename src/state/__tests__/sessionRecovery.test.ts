@@ -15,7 +15,7 @@ describe('after the process is killed', () => {
   ])('leaving at %d s and a launch %d s later gives %s', async (leftAt, delay, expected) => {
     const { device, app } = await launchRunningSession(leftAt);
     device.simulateBackground();
-    app.kill();
+    app.killProcess();
     runTimers(delay);
 
     await launchApp(device);
@@ -25,7 +25,7 @@ describe('after the process is killed', () => {
 
   it('leaves a gap after a force-quit that JavaScript never saw', async () => {
     const { device, app } = await launchRunningSession(300);
-    app.kill();
+    app.killProcess();
     device.simulateBackground();
     runTimers(2100);
 
@@ -40,7 +40,7 @@ describe('after the process is killed', () => {
   ])('a lock at 60 s and a launch %d s later gives %s', async (delaySeconds, expected) => {
     const { device, app } = await launchRunningSession(60);
     device.simulateScreenLock();
-    app.kill();
+    app.killProcess();
     runTimers(delaySeconds);
 
     await launchApp(device);
@@ -52,7 +52,7 @@ describe('after the process is killed', () => {
     const { device, app } = await launchRunningSession(60);
     device.screenLock.recordBackgroundEvent();
     device.lifecycle.setState('background');
-    app.kill();
+    app.killProcess();
     device.screenLock.settleBackgroundEvent(true);
     runTimers(2340);
 
@@ -63,7 +63,7 @@ describe('after the process is killed', () => {
 
   it('reports the outcome without reopening the session', async () => {
     const { device, app } = await launchRunningSession(300);
-    app.kill();
+    app.killProcess();
 
     const relaunchedApp = await launchApp(device);
 
@@ -75,8 +75,8 @@ describe('after the process is killed', () => {
 
   it('adds nothing at a second launch', async () => {
     const { device, app } = await launchRunningSession(300);
-    app.kill();
-    (await launchApp(device)).kill();
+    app.killProcess();
+    (await launchApp(device)).killProcess();
     runTimers(2100);
 
     const thirdApp = await launchApp(device);
@@ -127,7 +127,7 @@ describe('after the completion write fails', () => {
   it('completes at the next launch', async () => {
     const { device, app } = await launchUnsavedCompletion();
     device.simulateBackground();
-    app.kill();
+    app.killProcess();
     device.database.restoreWrites();
 
     await launchApp(device);
@@ -141,7 +141,7 @@ describe('after the completion write fails', () => {
     device.simulateScreenLock();
     runTimers(1740);
     device.simulateForeground();
-    app.kill();
+    app.killProcess();
     device.database.restoreWrites();
 
     await launchApp(device);
@@ -166,7 +166,7 @@ describe('after the completion write fails', () => {
 
   it('offers the retry when the recovery write fails too', async () => {
     const { device, app } = await launchUnsavedCompletion();
-    app.kill();
+    app.killProcess();
     // The first write of a launch sets the connection's pragmas.
     device.database.failWrites({ ordinal: 2, count: 1 });
     const relaunchedApp = await launchApp(device);

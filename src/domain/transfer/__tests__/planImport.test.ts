@@ -1,5 +1,6 @@
 import { buildSession, buildSubject, buildSubjects } from '../../../../tests/support/records';
-import { planImport, summarizeData } from '../planImport';
+import { planImport } from '../planImport';
+import { summarizeData } from '../summarizeData';
 
 const FILE = { subjects: [buildSubject()], sessions: [buildSession({ id: 'block' })] };
 

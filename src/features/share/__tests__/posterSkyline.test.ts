@@ -14,12 +14,12 @@ const buildMonths = (first, blockCount) =>
     gapCount: 0,
   }));
 
-function drawDetailed(months) {
+function drawDetailedSkyline(months) {
   const blocksByMonth = months.map(({ blockCount }) => Array(blockCount).fill(buildBlock(60)));
   return createDetailedSkyline(months, blocksByMonth, AREA);
 }
 
-function drawDense(months) {
+function drawDenseSkyline(months) {
   const colorTotals = months.map((month) => ({ ...month, colorHex: '#5B9BFF' }));
   return createDenseSkyline(months, colorTotals, AREA);
 }
@@ -35,13 +35,13 @@ function listPoints({ drawings }) {
 }
 
 it.each([
-  ['1 empty month', drawDetailed, buildMonths('2026-09', 0)],
-  ['1 month', drawDetailed, buildMonths('2026-09', 300)],
-  ['3 months', drawDetailed, buildMonths('2026-07', 300)],
-  ['8 months', drawDetailed, buildMonths('2026-02', 300)],
-  ['9 months', drawDense, buildMonths('2026-01', 300)],
-  ['120 months', drawDense, buildMonths('2016-10', 300)],
-  ['240 months', drawDense, buildMonths('2006-10', 300)],
+  ['1 empty month', drawDetailedSkyline, buildMonths('2026-09', 0)],
+  ['1 month', drawDetailedSkyline, buildMonths('2026-09', 300)],
+  ['3 months', drawDetailedSkyline, buildMonths('2026-07', 300)],
+  ['8 months', drawDetailedSkyline, buildMonths('2026-02', 300)],
+  ['9 months', drawDenseSkyline, buildMonths('2026-01', 300)],
+  ['120 months', drawDenseSkyline, buildMonths('2016-10', 300)],
+  ['240 months', drawDenseSkyline, buildMonths('2006-10', 300)],
 ])('a skyline of %s stays between the heading and the legend', (_name, drawSkyline, months) => {
   const points = listPoints(drawSkyline(months));
 
@@ -51,14 +51,14 @@ it.each([
 
 describe('a detailed skyline', () => {
   it('has no labels for a single tower', () => {
-    expect(listLabels(drawDetailed(buildMonths('2026-09', 2)))).toEqual([]);
+    expect(listLabels(drawDetailedSkyline(buildMonths('2026-09', 2)))).toEqual([]);
   });
 
   it('labels each month, and the hours of those with blocks', () => {
     const [july, august, september] = buildMonths('2026-07', 2);
     const emptyAugust = { ...august, completedSeconds: 0, blockCount: 0 };
 
-    const skyline = drawDetailed([july, emptyAugust, september]);
+    const skyline = drawDetailedSkyline([july, emptyAugust, september]);
 
     expect(listLabels(skyline)).toEqual(['Jul', '2 h', 'Aug', 'Sep', '2 h']);
   });
@@ -69,5 +69,5 @@ it.each([
   ['only at a January that closely follows its start', '2025-12', ['2026']],
   ['again at the start of a second row', '2025-06', ['2025', '2026', '2026']],
 ])('a dense skyline names the year %s', (_name, first, expected) => {
-  expect(listLabels(drawDense(buildMonths(first, 2)))).toEqual(expected);
+  expect(listLabels(drawDenseSkyline(buildMonths(first, 2)))).toEqual(expected);
 });

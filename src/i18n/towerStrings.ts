@@ -1,19 +1,16 @@
 import type { Totals } from '@/domain/city';
 import type { MonthKey } from '@/domain/monthKey';
+import { GRACE_PERIOD_MS } from '@/domain/resolveSession';
 import type { FailReason } from '@/domain/session';
 import { MAX_LENGTH_MINUTES, MIN_LENGTH_MINUTES } from '@/domain/sessionLength';
+import { SECOND_MS } from '@/domain/time';
 
-import {
-  formatCount,
-  formatCountdown,
-  formatDuration,
-  formatHours,
-  formatMonth,
-  formatNumber,
-} from './format';
+import { formatCount, formatDuration, formatHours, formatMonth, formatNumber } from './format';
 
-const lengthRange = (): string =>
+const formatLengthRange = (): string =>
   `${formatNumber(MIN_LENGTH_MINUTES)} to ${formatNumber(MAX_LENGTH_MINUTES)}`;
+
+const GRACE_RULE = `Leaving the app for more than ${formatNumber(GRACE_PERIOD_MS / SECOND_MS)} seconds leaves a gap`;
 
 export const towerStrings = {
   emptyTitle: 'Add a subject to start.',
@@ -34,17 +31,15 @@ export const towerStrings = {
   spokenCustom: (minutes: number): string => `Custom, ${formatCount(minutes, 'minute')}`,
   customTitle: 'Custom length',
   customField: 'Minutes',
-  customHint: (): string => `minutes, from ${lengthRange()}`,
-  customError: (): string => `Enter whole minutes from ${lengthRange()}.`,
+  customHint: (): string => `minutes, from ${formatLengthRange()}`,
+  customError: (): string => `Enter whole minutes from ${formatLengthRange()}.`,
   customDecrease: 'One minute less',
   customIncrease: 'One minute more',
   customConfirm: 'Set length',
   start: 'Start',
   startFailed: 'The session could not start. Check that your phone has free space, then try again.',
-  graceHint:
-    'Leaving the app for more than 20 seconds leaves a gap, but locking your phone is fine.',
-  graceHintWithoutLock:
-    'Leaving the app for more than 20 seconds leaves a gap, so keep the screen on.',
+  graceHint: `${GRACE_RULE}, but locking your phone is fine.`,
+  graceHintWithoutLock: `${GRACE_RULE}, so keep the screen on.`,
   gapNotes: {
     left_app: 'You were away, so that session left a gap. The next block goes right on top.',
     gave_up: 'That session ended early and left a gap. The next block goes right on top.',
@@ -53,33 +48,4 @@ export const towerStrings = {
   otherMonthNote: (isBlock: boolean, sessionMonth: MonthKey, currentMonth: MonthKey): string =>
     `That session began in ${formatMonth(sessionMonth)}, so its ${isBlock ? 'block' : 'gap'} is on ` +
     `${formatMonth(sessionMonth)}’s tower. This is ${formatMonth(currentMonth)}’s plinth.`,
-};
-
-export const sessionStrings = {
-  timeLeft: (remainingMs: number): string => `${formatCountdown(remainingMs)} left`,
-  summary: (subjectName: string, percent: number, minutesLeft: number): string =>
-    `${subjectName}, ${formatNumber(percent)} percent, ${formatCount(minutesLeft, 'minute')} left`,
-  toggleHint: 'Shows or hides the time left',
-  tapHint: 'Tap to see the time left',
-  giveUp: 'Give up',
-  giveUpTitle: 'Give up this session?',
-  giveUpBody: 'It leaves a small gap in your tower. Everything you have built stays.',
-  keepGoing: 'Keep going',
-  completed: 'Block built',
-  completedDetail: (subjectName: string, seconds: number): string =>
-    `${formatDuration(seconds)} of ${subjectName}`,
-  abandoned: 'A gap, for now',
-  abandonedDetail: 'The next block goes right on top.',
-  skipHint: 'Returns to your tower',
-  unsavedBlock: 'Your block is finished, but it could not be saved yet. Nothing is lost.',
-  unsavedGap: 'This session has ended, but it could not be saved yet.',
-};
-
-export const breakStrings = {
-  length: (minutes: number): string => formatCount(minutes, 'minute'),
-  take: 'Take a break',
-  title: 'Break',
-  spokenTimeLeft: (minutes: number): string => `Break, ${formatCount(minutes, 'minute')} left`,
-  skip: 'Skip',
-  spokenSkip: 'Skip break',
 };

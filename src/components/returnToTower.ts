@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-/** Also closes any screen that a link has opened beneath the session. */
+/** Closes every screen above the tabs. */
 export function returnToTower(): void {
   router.dismissTo('/');
 }
