@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Notice } from './Notice';
-import { HEADER_HEIGHT, radius, spacing } from './theme';
+import { radius, spacing } from './theme';
 import { ToastContext } from './toastContext';
 
-const TOAST_DURATION_MS = 6000;
+const TOAST_DURATION_MS = 5000;
 
-/** Shows the result of an action below the header, clear of its buttons and of the keyboard. */
+/** Shows the result of an action as a banner at the top, clear of the main button and the keyboard. */
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
   // An object, so that showing the same message again restarts the timeout.
@@ -26,7 +26,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.toast, { top: insets.top + HEADER_HEIGHT }]}>
+        <View style={[styles.toast, { top: insets.top + spacing.xs }]}>
           <Notice
             isProminent
             icon="information-circle-outline"

@@ -64,5 +64,5 @@ export function Skyline({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 4 },
+  content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 10 },
 });

@@ -100,7 +100,7 @@ export function PaywallScreen(): ReactElement {
       </ScrollView>
       <View style={styles.footer}>
         {message && (
-          <Text role="status" variant="label" isCentered>
+          <Text role="status" variant="note" isCentered>
             {message}
           </Text>
         )}
