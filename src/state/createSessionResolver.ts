@@ -79,6 +79,11 @@ export function createSessionResolver(context: ActionContext): SessionResolver {
     publishDataChange(context);
   }
 
+  function retryOutcomeWrite(): void {
+    const { phase } = stores.session.getState();
+    if (phase.kind === 'unsaved') commitOutcome(phase.session, phase.outcome, true);
+  }
+
   function signalEnd(outcome: SessionOutcome, trigger: ResolveTrigger): void {
     const isCompleted = outcome.status === 'completed';
     // A completion in the background lets the scheduled notification fire.
@@ -134,9 +139,8 @@ export function createSessionResolver(context: ActionContext): SessionResolver {
   function resolveRunningSession(trigger: ResolveTrigger): void {
     const { phase } = stores.session.getState();
     if (phase.kind !== 'running' && trigger === 'tick') return;
-    // Leaving overwrites the native record, so this is the last chance to save the decided outcome.
-    if (phase.kind === 'unsaved' && trigger === 'background')
-      commitOutcome(phase.session, phase.outcome, true);
+    // Leaving overwrites the native record, so this is the last chance to save an unsaved outcome.
+    if (trigger === 'background') retryOutcomeWrite();
     const backgroundEvent = readBackgroundEvent();
     if (phase.kind === 'running') {
       applyResolution(phase.session, trigger, backgroundEvent);
@@ -149,6 +153,7 @@ export function createSessionResolver(context: ActionContext): SessionResolver {
 
   return {
     resolveRunningSession,
+    retryOutcomeWrite,
 
     trackSession(session) {
       previousSample = clock.getSample();
@@ -164,11 +169,6 @@ export function createSessionResolver(context: ActionContext): SessionResolver {
       const backgroundEvent = readBackgroundEvent();
       if (session) applyResolution(session, 'launch', backgroundEvent);
       clearHandledBackgroundEvent(backgroundEvent);
-    },
-
-    retryOutcomeWrite() {
-      const { phase } = stores.session.getState();
-      if (phase.kind === 'unsaved') commitOutcome(phase.session, phase.outcome, true);
     },
 
     handleBackgroundEventSettled() {

@@ -37,7 +37,7 @@ export function MonthDetail({ month }: { month: MonthTotals }): ReactElement {
         </View>
       </View>
       {blockCount > 0 ? (
-        <SubjectBreakdown monthKey={monthKey} totalSeconds={month.completedSeconds} />
+        <SubjectBreakdown monthKey={monthKey} />
       ) : (
         <Text variant="note" color="textSecondary">
           {gapCount > 0 ? strings.city.onlyGaps : strings.city.noSessions}

@@ -13,14 +13,10 @@ import { useSubjectTotals } from '@/state/historyQueries';
 const BAR_LENGTH = 320;
 const SEAM_LENGTH = 2;
 
-interface SubjectBreakdownProps {
-  monthKey: MonthKey;
-  totalSeconds: number;
-}
-
 /** Hours by subject as a stacked bar, and a legend in the same order. */
-export function SubjectBreakdown({ monthKey, totalSeconds }: SubjectBreakdownProps): ReactElement {
+export function SubjectBreakdown({ monthKey }: { monthKey: MonthKey }): ReactElement {
   const totals = useSubjectTotals(monthKey, monthKey);
+  const totalSeconds = sumSeconds(totals);
 
   function getSegmentPath(index: number): string {
     const start = (BAR_LENGTH * sumSeconds(totals.slice(0, index))) / totalSeconds;

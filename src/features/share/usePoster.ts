@@ -10,14 +10,14 @@ import {
 import { useCurrentMonthKey } from '@/state/storeHooks';
 
 import { createDenseSkyline } from './createDenseSkyline';
-import { createPosterLegend, type PosterLegend } from './posterLegend';
+import { createPosterLegend, LEGEND_ROW_HEIGHT, type PosterLegend } from './posterLegend';
 import {
   createDetailedSkyline,
   MAX_DETAILED_MONTH_COUNT,
   type PosterSkyline,
 } from './posterSkyline';
 
-/** The poster is computed once in this space, and scaled for the preview and for each export. */
+/** The poster is laid out in this space, and scaled for the preview and for each export. */
 export const POSTER = { width: 360, height: 640, margin: 28, skylineTop: 150, legendBottom: 596 };
 
 export interface Poster {
@@ -41,7 +41,7 @@ export function usePoster(range: ShareRange): Poster {
   const colorTotals = useMonthColorTotals(first, last);
 
   const { width, margin, skylineTop, legendBottom } = POSTER;
-  const skylineBottom = legendBottom - Math.max(legend.height, 36) - 22;
+  const skylineBottom = legendBottom - Math.max(legend.height, LEGEND_ROW_HEIGHT) - 22;
   const area = {
     x: margin,
     y: skylineTop,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ShareButton } from '@/components/ShareButton';
 import { Text } from '@/components/Text';
-import { getSessionTotals } from '@/domain/city';
+import type { Totals } from '@/domain/city';
 import { groupSessionsByDay } from '@/domain/monthDays';
 import type { MonthKey } from '@/domain/monthKey';
 import type { FinishedSession } from '@/domain/session';
@@ -14,11 +14,17 @@ import { useTodayStartMs } from '@/state/storeHooks';
 interface TowerHeaderProps {
   monthKey: MonthKey;
   sessions: FinishedSession[];
+  totals: Totals;
   isFirstLaunch: boolean;
 }
 
-export function TowerHeader({ monthKey, sessions, isFirstLaunch }: TowerHeaderProps): ReactElement {
-  const { completedSeconds, blockCount } = getSessionTotals(sessions);
+export function TowerHeader({
+  monthKey,
+  sessions,
+  totals,
+  isFirstLaunch,
+}: TowerHeaderProps): ReactElement {
+  const { completedSeconds, blockCount } = totals;
   const dayOfMonth = new Date(useTodayStartMs()).getDate();
   const todaySeconds =
     groupSessionsByDay(monthKey, sessions)[dayOfMonth - 1]?.completedSeconds ?? 0;

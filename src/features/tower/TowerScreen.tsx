@@ -22,6 +22,7 @@ export function TowerScreen(): ReactElement {
   const [viewport, handleViewportLayout] = useLayoutBox();
   const monthKey = useCurrentMonthKey();
   const sessions = useMonthSessions(monthKey);
+  const totals = getSessionTotals(sessions);
   // Most writes happen on another screen, whose response must not wait for this drawing.
   const drawnSessions = useDeferredValue(sessions);
   const subjects = useSubjects();
@@ -37,14 +38,19 @@ export function TowerScreen(): ReactElement {
         style={styles.header}
         contentContainerStyle={styles.headerContent}
       >
-        <TowerHeader monthKey={monthKey} sessions={sessions} isFirstLaunch={isFirstLaunch} />
+        <TowerHeader
+          monthKey={monthKey}
+          sessions={sessions}
+          totals={totals}
+          isFirstLaunch={isFirstLaunch}
+        />
         {!isFirstLaunch && <SessionNote currentMonthKey={monthKey} />}
         <BreakCard />
       </ScrollView>
       <View
         accessible
         role="img"
-        aria-label={strings.tower.summary(monthKey, getSessionTotals(sessions))}
+        aria-label={strings.tower.summary(monthKey, totals)}
         onLayout={handleViewportLayout}
         style={styles.viewport}
       />
